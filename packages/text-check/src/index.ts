@@ -1,0 +1,2 @@
+export * from './types';
+export { checkPlaceName, createChecker, refusingEntries, termKey } from './checker';
