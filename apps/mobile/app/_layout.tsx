@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppFrame } from '@/components/navigation/app-frame';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppFrame>
+  );
+}

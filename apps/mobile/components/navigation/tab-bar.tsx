@@ -1,0 +1,81 @@
+import { radius, size, space } from '@alumni/palette';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
+import { CountDot, Icon, Text, Touch } from '@/components/ui';
+import { TABS, type TabItem } from '@/constants/tabs';
+import { paletteStyles, usePalette } from '@/hooks/use-palette';
+import { useSpring } from '@/hooks/use-spring';
+import { useTabCounts } from '@/lib/tab-counts';
+
+function Tab({ tab, active, onPress }: { tab: TabItem; active: boolean; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const colors = usePalette();
+  const scale = useSpring(active ? 1.08 : 1);
+  const count = useTabCounts((counts) => counts[tab.name] ?? 0);
+  const { ink, fill } = colors.tabs[tab.name];
+  const centre = tab.name === 'talks';
+  const color = active || centre ? ink : colors.quiet;
+  return (
+    <Touch
+      role="tab"
+      aria-label={count > 0 ? `${tab.label}, ${count} new` : tab.label}
+      aria-selected={active}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Animated.View
+        style={[
+          styles.pill,
+          (active || centre) && { backgroundColor: fill },
+          centre && { borderColor: active ? ink : colors.line },
+          { transform: [{ scale }] },
+        ]}
+      >
+        <Icon name={active ? tab.activeIcon : tab.icon} color={color} />
+        <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {tab.label}
+        </Text>
+        <View style={styles.count}>
+          <CountDot count={count} />
+        </View>
+      </Animated.View>
+    </Touch>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map((tab) => (
+        <Tab
+          key={tab.route}
+          tab={tab}
+          active={state.routes[state.index]?.name === tab.route}
+          onPress={() => navigation.navigate(tab.route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, minHeight: size.tabBar, justifyContent: 'center', paddingHorizontal: space.xs },
+  pill: {
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 5,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  count: { position: 'absolute', top: -2, left: '56%' },
+}));

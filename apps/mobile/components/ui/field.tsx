@@ -1,0 +1,116 @@
+import { radius, size, space } from '@alumni/palette';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { paletteStyles } from '@/hooks/use-palette';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touch } from './touch';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** What stands under an input: its error, or else its hint. */
+export function FieldNote({ hint, error }: Omit<FieldProps, 'label'>): ReactElement | null {
+  if (!error && !hint) return null;
+  return (
+    <Text
+      key={error}
+      role={error ? 'alert' : undefined}
+      aria-live={error ? 'polite' : undefined}
+      variant={error ? 'small' : 'caption'}
+      ink={error ? 'danger' : 'quiet'}
+    >
+      {error || hint}
+    </Text>
+  );
+}
+
+/** A label above any input, and a hint or error below it. */
+export function Field({
+  label,
+  hint,
+  error,
+  aside,
+  children,
+}: FieldProps & { aside?: ReactNode; children: ReactNode }): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <View style={styles.field}>
+      <View style={styles.top}>
+        <Text variant="label" style={styles.grow}>
+          {label}
+        </Text>
+        {aside}
+      </View>
+      {children}
+      <FieldNote hint={hint} error={error} />
+    </View>
+  );
+}
+
+interface OpenerProps extends FieldProps {
+  shown: string | undefined;
+  placeholder: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** Looks like an input, and opens a picker. */
+export function PickerOpener({ shown, placeholder, icon, onPress, ...field }: OpenerProps): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <Field {...field}>
+      <Touch
+        aria-label={`${field.label}: ${shown ?? placeholder}`}
+        onPress={onPress}
+        style={[styles.box, styles.opener, !!field.error && styles.invalid]}
+      >
+        <Text ink={shown ? 'text' : 'quiet'} style={[styles.grow, styles.value]}>
+          {shown ?? placeholder}
+        </Text>
+        <Icon name={icon} size={18} />
+      </Touch>
+    </Field>
+  );
+}
+
+export const useFieldStyles = paletteStyles((colors) => ({
+  field: { gap: 6 },
+  top: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  grow: { flex: 1 },
+  box: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  opener: { gap: space.sm, paddingHorizontal: space.card, paddingVertical: space.sm },
+  value: { fontSize: 16 },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: space.card,
+    paddingVertical: space.md,
+    // Safari zooms the page on an input with smaller text.
+    fontSize: 16,
+    color: colors.text,
+    // The box around the input shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  tall: { minHeight: 120, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,136 @@
+import { radius, size, space } from '@alumni/palette';
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { paletteStyles } from '@/hooks/use-palette';
+import { hideToast, usePrompts } from '@/lib/prompts';
+import { Button } from './button';
+import { Card } from './card';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const TOAST_MS = { success: 3500, danger: 8000 };
+
+const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function ConfirmDialog(): ReactElement | null {
+  const styles = useStyles();
+  const question = usePrompts((state) => state.question);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Card style={styles.dialog}>
+          <Text variant="section">{title}</Text>
+          {message && <Text ink="quiet">{message}</Text>}
+          <View style={styles.answers}>
+            <Button
+              variant="outlined"
+              label={cancelLabel}
+              onPress={() => answer(false)}
+              style={styles.answer}
+            />
+            <Button danger={danger} label={confirmLabel} onPress={() => answer(true)} style={styles.answer} />
+          </View>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+function ToastBar(): ReactElement | null {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = usePrompts((state) => state.toast);
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  if (!toast) return null;
+  const { message, tone, action } = toast;
+  return (
+    <View style={[styles.toastLane, { top: top + 64 }]}>
+      <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
+        <Icon
+          name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
+          ink={tone === 'danger' ? 'danger' : 'accent'}
+        />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            compact
+            variant="tinted"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Shows `confirm` and `showToast`. The root and each sheet have one, and only the topmost draws. */
+export function PromptLayer(): ReactElement | null {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  const onTop = useLayers(({ ids }) => ids[ids.length - 1] === id);
+  if (!onTop) return null;
+  return (
+    <>
+      <ToastBar />
+      <ConfirmDialog />
+    </>
+  );
+}
+
+const useStyles = paletteStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  dialog: { width: '100%', maxWidth: size.notice, padding: space.lg },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  answer: { flexGrow: 1 },
+  toastLane: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.card,
+    paddingVertical: space.md,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: `0 8px 24px -8px ${colors.scrim}`,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { flexShrink: 1 },
+}));

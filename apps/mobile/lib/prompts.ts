@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** Names the act: "Block", not "OK". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger';
+  action?: { label: string; onPress: () => void };
+}
+
+interface Prompts {
+  question: (Question & { answer: (agreed: boolean) => void }) | null;
+  toast: Toast | null;
+}
+
+export const usePrompts = create<Prompts>(() => ({ question: null, toast: null }));
+
+/** Asks in a dialog, and resolves to whether the user agreed. */
+export function confirm(question: Question): Promise<boolean> {
+  usePrompts.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (agreed: boolean): void => {
+      usePrompts.setState({ question: null });
+      resolve(agreed);
+    };
+    usePrompts.setState({ question: { ...question, answer } });
+  });
+}
+
+export function showToast(message: string, options: Partial<Omit<Toast, 'message'>> = {}): void {
+  usePrompts.setState({ toast: { message, tone: 'success', ...options } });
+}
+
+export function hideToast(): void {
+  usePrompts.setState({ toast: null });
+}
