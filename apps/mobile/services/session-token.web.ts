@@ -1,0 +1,11 @@
+// A browser has no secure store. The server's content security policy keeps other scripts away from this.
+const KEY = 'session-token';
+
+export async function readToken(): Promise<string | null> {
+  return localStorage.getItem(KEY);
+}
+
+export async function writeToken(token: string | null): Promise<void> {
+  if (token === null) localStorage.removeItem(KEY);
+  else localStorage.setItem(KEY, token);
+}
