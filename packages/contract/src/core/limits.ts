@@ -1,0 +1,48 @@
+const MB = 1024 * 1024;
+
+/** The product's numbers. Text lengths count characters as a person does. */
+export const LIMITS = {
+  callTimeoutMs: 15_000,
+  transferTimeoutMs: 120_000,
+
+  passwordMin: 8,
+  passwordMax: 128,
+  name: 50,
+  affiliation: 100,
+  bio: 1000,
+  industries: 5,
+  message: 4000,
+  placeName: 100,
+  review: 500,
+  reportReason: 1000,
+  post: 280,
+  comment: 500,
+  offerTitle: 100,
+  offerBody: 2000,
+  fileName: 200,
+
+  requestsPerDay: 5,
+  requestLifeDays: 7,
+  declineWaitDays: 30,
+  offersPerDay: 20,
+  freeOpenPostings: 1,
+  monthlyPoints: 60,
+  extraRequestPoints: 1,
+  boostPoints: 3,
+  boostHours: 24,
+  cardsToSuspend: 3,
+  suspensionDays: 30,
+  refusalsToOpenCase: 5,
+  documentLifeDays: 30,
+  sessionDays: 60,
+
+  pageSize: 20,
+  messagePageSize: 50,
+  maxPageSize: 100,
+  bodyBytes: 128 * 1024,
+  frameBytes: 128 * 1024,
+  fileBytes: 10 * MB,
+  imagePixels: 64_000_000,
+  storedBytesPerUser: 500 * MB,
+  socketsPerUser: 10,
+} as const;
