@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { useOnline } from '@/lib/connection';
+import { isGone } from '@/lib/query-cache';
 import { Emblem } from './avatar';
 import { Button } from './button';
 import { Card } from './card';
@@ -62,6 +63,8 @@ export function NotLoaded({ query }: { query: Pending }): ReactElement {
     );
   }
   if (!query.error) return <Loading />;
+  if (isGone(query.error))
+    return <Placeholder icon="eye-off-outline" tone="neutral" title={query.error.message} />;
   return (
     <Placeholder
       icon="alert-circle-outline"

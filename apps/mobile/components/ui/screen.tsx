@@ -8,6 +8,8 @@ import { OfflineBanner } from './callout';
 import { KeyboardAvoider, KeyboardScroll } from './keyboard';
 
 interface Props {
+  /** Fills the whole screen, behind everything else. */
+  backdrop?: ReactNode;
   header?: ReactNode;
   /** Stays at the foot of the screen. */
   footer?: ReactNode;
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** Safe areas, the header and the offline banner around content that scrolls by itself, such as a list. */
-export function Screen({ header, footer, avoidKeyboard, children }: Props): ReactElement {
+export function Screen({ backdrop, header, footer, avoidKeyboard, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
@@ -25,6 +27,7 @@ export function Screen({ header, footer, avoidKeyboard, children }: Props): Reac
   const frame = [styles.screen, { paddingTop: insets.top }];
   const parts = (
     <>
+      {backdrop}
       {header}
       <OfflineBanner />
       <View style={styles.body}>{children}</View>

@@ -1,3 +1,4 @@
+import { countCharacters } from '@alumni/contract';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
@@ -15,7 +16,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChan
 }
 
 function Counter({ text, limit }: { text: string; limit: number }): ReactElement {
-  const used = [...text].length;
+  const used = countCharacters(text);
   return (
     <Text variant="caption" ink={used > limit ? 'danger' : 'quiet'}>
       {used}/{limit}
