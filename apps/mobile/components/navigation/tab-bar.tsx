@@ -1,18 +1,24 @@
-import { radius, size, space } from '@alumni/palette';
+import { radius, size, space, type TabName } from '@alumni/palette';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { CountDot, Icon, Text, Touch } from '@/components/ui';
 import { TABS, type TabItem } from '@/constants/tabs';
 import { paletteStyles, usePalette } from '@/hooks/use-palette';
+import { useRouteQuery } from '@/hooks/use-route-query';
 import { useSpring } from '@/hooks/use-spring';
-import { useTabCounts } from '@/lib/tab-counts';
 
-function Tab({ tab, active, onPress }: { tab: TabItem; active: boolean; onPress: () => void }): ReactElement {
+interface TabProps {
+  tab: TabItem;
+  active: boolean;
+  count?: number;
+  onPress: () => void;
+}
+
+function Tab({ tab, active, count = 0, onPress }: TabProps): ReactElement {
   const styles = useStyles();
   const colors = usePalette();
   const scale = useSpring(active ? 1.08 : 1);
-  const count = useTabCounts((counts) => counts[tab.name] ?? 0);
   const { ink, fill } = colors.tabs[tab.name];
   const centre = tab.name === 'talks';
   const color = active || centre ? ink : colors.quiet;
@@ -46,12 +52,17 @@ function Tab({ tab, active, onPress }: { tab: TabItem; active: boolean; onPress:
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const inbox = useRouteQuery('getInbox', {}).data;
+  const counts: Partial<Record<TabName, number>> = inbox
+    ? { talks: inbox.unreadMessages + inbox.pendingRequests, offers: inbox.openOffers }
+    : {};
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab) => (
         <Tab
           key={tab.route}
           tab={tab}
+          count={counts[tab.name]}
           active={state.routes[state.index]?.name === tab.route}
           onPress={() => navigation.navigate(tab.route)}
         />

@@ -1,6 +1,6 @@
 import { radius, size, space } from '@alumni/palette';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { paletteStyles } from '@/hooks/use-palette';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -51,7 +51,13 @@ export function Chip(props: Props): ReactElement {
   );
 }
 
+/** Wraps chips. Their touch targets are taller than their pills, which already parts the rows. */
+export function ChipRow(props: ViewProps): ReactElement {
+  return <View {...props} style={useStyles().row} />;
+}
+
 const useStyles = paletteStyles((colors) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
   pill: {
     flexDirection: 'row',

@@ -55,6 +55,15 @@ function RowBody({ label, detail, icon, danger }: RowProps): ReactElement {
   );
 }
 
+export function FactRow({ trailing, ...row }: RowProps & { trailing: ReactNode }): ReactElement {
+  return (
+    <View accessible style={useStyles().row}>
+      <RowBody {...row} />
+      <View>{trailing}</View>
+    </View>
+  );
+}
+
 interface LinkRowProps extends RowProps {
   onPress: () => void;
   /** Stands at the row's end in place of the arrow; null for nothing. */

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { RadioCard } from './checkbox';
-import { Chip } from './chip';
+import { Chip, ChipRow } from './chip';
 import { Field, PickerOpener, type FieldProps, type Option } from './field';
 import { Sheet } from './sheet';
-import { Column, Row } from './stack';
+import { Column } from './stack';
 
 interface Props<T> extends FieldProps {
   options: readonly Option<T>[];
@@ -56,7 +56,7 @@ export function Select<T>({
 export function ChipChoice<T>({ options, value, onChange, ...field }: Props<T>): ReactElement {
   return (
     <Field {...field}>
-      <Row wrap role="radiogroup" aria-label={field.label} style={styles.chips}>
+      <ChipRow role="radiogroup" aria-label={field.label}>
         {options.map((option) => (
           <Chip
             key={option.label}
@@ -66,7 +66,7 @@ export function ChipChoice<T>({ options, value, onChange, ...field }: Props<T>):
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }
@@ -75,28 +75,33 @@ interface ManyProps<T> extends FieldProps {
   options: readonly Option<T>[];
   value: readonly T[];
   onChange: (value: T[]) => void;
+  max?: number;
 }
 
 /** Any number of a few. */
-export function ChipChoices<T>({ options, value, onChange, ...field }: ManyProps<T>): ReactElement {
+export function ChipChoices<T>({
+  options,
+  value,
+  onChange,
+  max = Infinity,
+  ...field
+}: ManyProps<T>): ReactElement {
   const toggle = (item: T): void =>
     onChange(value.includes(item) ? value.filter((other) => other !== item) : [...value, item]);
   return (
     <Field {...field}>
-      <Row wrap role="group" aria-label={field.label} style={styles.chips}>
+      <ChipRow role="group" aria-label={field.label}>
         {options.map((option) => (
           <Chip
             key={option.label}
             role="checkbox"
             label={option.label}
             chosen={value.includes(option.value)}
+            disabled={value.length >= max && !value.includes(option.value)}
             onPress={() => toggle(option.value)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }
-
-// A chip's touch target is taller than its pill, which already parts the rows.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
