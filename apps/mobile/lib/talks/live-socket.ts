@@ -130,9 +130,9 @@ export class LiveSocket {
 }
 
 /** The factory for the standard WebSocket of a phone, a browser or Node. */
-export function webSocketTo(url: () => string, Socket: typeof WebSocket = WebSocket): SocketFactory {
+export function webSocketTo(url: () => string, Socket?: typeof WebSocket): SocketFactory {
   return ({ onText, onClose }) => {
-    const socket = new Socket(url());
+    const socket = new (Socket ?? WebSocket)(url());
     socket.onmessage = ({ data }) => onText(String(data));
     socket.onclose = ({ code }) => onClose(code);
     // A close event follows each error.

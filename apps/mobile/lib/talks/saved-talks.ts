@@ -5,7 +5,6 @@ import { newest, type ThreadLog } from './thread-log';
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
 }
 
 const LOGS_KEY = 'talks.logs.v1';
@@ -27,10 +26,6 @@ function recentLogs(logs: TalkState['logs']): TalkState['logs'] {
   const lastSent = (log: ThreadLog): string => log.messages.at(-1)?.sentAt ?? '';
   const latestFirst = Object.entries(logs).sort(([, a], [, b]) => (lastSent(a) < lastSent(b) ? 1 : -1));
   return Object.fromEntries(latestFirst.slice(0, MOST_THREADS).map(([id, log]) => [id, recentPart(log)]));
-}
-
-export async function eraseSavedTalks(storage: KeyValueStorage): Promise<void> {
-  await Promise.all([storage.removeItem(LOGS_KEY), storage.removeItem(UNSENT_KEY)]);
 }
 
 /** Keeps one user's recent messages, drafts and unsent messages on the device. */

@@ -1,0 +1,43 @@
+import type { Message, Page, Thread } from '@alumni/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager, type InfiniteData } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useAccount } from '@/hooks/use-account';
+import { useRouteQuery, type RouteQuery } from '@/hooks/use-route-query';
+import { isGone, queryClient, refresh, routeKey } from '@/lib/query-cache';
+import { THREAD_ROUTES } from '@/lib/talks/stale-routes';
+import { canSend } from '@/lib/talks/talk-store';
+import { api } from '@/services/api';
+import { useTalks } from './use-talks';
+
+function listedThread(id: string): Thread | undefined {
+  const list = queryClient.getQueryData<InfiniteData<Page<Thread>>>(routeKey('listThreads'));
+  return list?.pages.flatMap((page) => page.items).find((thread) => thread.id === id);
+}
+
+/** A thread, taken from the list of talks until its own answer arrives. */
+export function useThread(id: string): RouteQuery<Thread> {
+  const query = useRouteQuery('getThread', { params: { id } });
+  return { ...query, data: query.data ?? (isGone(query.error) ? undefined : listedThread(id)) };
+}
+
+const onFocusChange = (listener: () => void): (() => void) => focusManager.subscribe(listener);
+const NO_MESSAGES: readonly Message[] = [];
+
+/** Marks messages read as they arrive, but only while the user can see them. */
+export function useMarkRead(threadId: string): void {
+  const userId = useAccount().id;
+  const onScreen = useIsFocused();
+  const inFront = useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
+  const current = useTalks((state) => canSend(state, threadId));
+  const messages = useTalks((state) => state.logs[threadId]?.messages ?? NO_MESSAGES);
+  const upTo = messages.filter((message) => message.senderId !== userId).at(-1)?.sentAt;
+  useEffect(() => {
+    if (!onScreen || !inFront || !current || !upTo) return;
+    api('markRead', { params: { id: threadId }, body: { upTo } }).then(
+      () => refresh(...THREAD_ROUTES),
+      // The count stays until the next message, reconnection or visit to this screen.
+      () => undefined,
+    );
+  }, [threadId, onScreen, inFront, current, upTo]);
+}
