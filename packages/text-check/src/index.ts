@@ -1,2 +1,5 @@
+export { createChecker } from './checker';
+export { refusingEntries } from './contexts';
+export { termKey } from './match/spelling';
+export { checkPlaceName } from './place-name';
 export * from './types';
-export { checkPlaceName, createChecker, refusingEntries, termKey } from './checker';

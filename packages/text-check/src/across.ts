@@ -1,0 +1,70 @@
+import { sharedConcerns } from './checker';
+import { readDigitRun } from './details/digit-runs';
+import { JAPANESE_MOBILE } from './details/numbers';
+import { pass, refuses } from './findings';
+import type { Reader } from './reading';
+import { DIGIT } from './text/characters';
+import type { Finding, Rule, Span } from './types';
+
+const MOST_MESSAGES = 12;
+/** Only the text near a join can be part of something split. */
+const REACH = 120;
+
+const flagged = (rule: Rule, span: Span): Finding => ({
+  verdict: 'flag',
+  rule,
+  spans: [span],
+  reasons: ['Read with the messages before it, this spells something that would be refused.'],
+});
+
+/** A refusal that starts before the last message and ends in it. */
+function splitRefusal(reader: Reader, earlier: string, last: string): Finding | null {
+  const reading = reader.read(earlier + last.slice(0, REACH));
+  for (const concern of sharedConcerns(reading, 'message').filter(refuses)) {
+    const [start, end] = reading.text.span(concern);
+    if (start < earlier.length && end > earlier.length)
+      return flagged(concern.rule, [0, end - earlier.length]);
+  }
+  return null;
+}
+
+/** The message's one number, if it has just one. */
+function onlyNumber(reader: Reader, message: string): { digits: string; span: Span } | null {
+  const reading = reader.read(message);
+  const { text } = reading;
+  const numbers = [];
+  for (let at = 0; at < text.length; at++) {
+    if (text.kind(at) !== DIGIT && !reading.has(['spelledDigit'], { from: at, to: at + 1 })) continue;
+    const run = readDigitRun(text, at);
+    if (run.digits.length > 1) numbers.push({ digits: run.digits, span: text.span(run) });
+    at = Math.max(at, run.to - 1);
+  }
+  return numbers.length === 1 ? (numbers[0] ?? null) : null;
+}
+
+/** A mobile number given in parts with words between them: "it starts 090", "then 1234", "and 5678". */
+function splitNumber(reader: Reader, earlier: readonly string[], last: string): Finding | null {
+  const ending = last.length <= REACH ? onlyNumber(reader, last) : null;
+  if (!ending) return null;
+  let { digits } = ending;
+  for (const message of [...earlier].reverse()) {
+    const part = onlyNumber(reader, message);
+    if (!part) continue;
+    digits = part.digits + digits;
+    if (JAPANESE_MOBILE.test(digits)) return flagged('personal_info', ending.span);
+  }
+  return null;
+}
+
+export function checkAcross(reader: Reader, texts: readonly string[]): Finding {
+  const earlier = texts.slice(-MOST_MESSAGES, -1).map((text) => text.slice(-REACH));
+  const last = texts[texts.length - 1] ?? '';
+  if (earlier.length === 0) return pass();
+  // A word's pieces join directly, from any message on; a phrase's words join with spaces.
+  const joins = [...earlier.map((_, first) => earlier.slice(first).join('')), `${earlier.join(' ')} `];
+  for (const joined of new Set(joins.map((join) => join.slice(-REACH)))) {
+    const finding = splitRefusal(reader, joined, last);
+    if (finding) return finding;
+  }
+  return splitNumber(reader, earlier, last) ?? pass();
+}

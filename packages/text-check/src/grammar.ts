@@ -1,0 +1,86 @@
+import type { Cue } from './lexicon/cues';
+import { firstFrom, type Hint, type Reading, type Word } from './reading';
+import { isLetter, isSpacedLetter, PAUSE, SPACE, STOP } from './text/characters';
+import type { Range } from './text/folded-text';
+
+/** Who a word is said of, and whether the writer means it: as much grammar as a refusal needs. */
+
+const LONGEST_CUE = 40;
+const MOST_FILLERS = 5;
+const SUBJECTS: readonly Cue[] = ['youAre', 'you', 'rudeYou', 'selfIs', 'pointer', 'denial'];
+const INSULTING = ['insult', 'jab', 'swear'];
+
+/** Of the ranges that end just before `at` in the same sentence, the longest that `fits`. */
+function endingAt<Found extends Range>(
+  reading: Reading,
+  ranges: readonly Found[],
+  at: number,
+  fits: (range: Found) => boolean,
+): Found | undefined {
+  const { text } = reading;
+  let end = at;
+  while (at - end < 4 && !isLetter(text.kind(end - 1)) && text.kind(end - 1) !== STOP) end--;
+  return ranges
+    .slice(firstFrom(ranges, at - LONGEST_CUE), firstFrom(ranges, at))
+    .find((range) => range.to >= end && range.to <= at && fits(range));
+}
+
+/** The words that lead up to an insult, past any that only strengthen it: "you are" in "you are such a fat …". */
+export function subjectOf(reading: Reading, word: Range): Hint | undefined {
+  let at = word.from;
+  for (let step = 0; step <= MOST_FILLERS; step++) {
+    const subject = endingAt(reading, reading.hints, at, (hint) => SUBJECTS.includes(hint.meaning));
+    const filler =
+      endingAt(reading, reading.hints, at, (hint) => hint.meaning === 'filler') ??
+      endingAt(reading, reading.words, at, (other) => INSULTING.includes(other.meaning.context ?? ''));
+    if (!filler || (subject && subject.from <= filler.from)) return subject;
+    at = filler.from;
+  }
+  return undefined;
+}
+
+export function startsClause({ text }: Reading, { from }: Range): boolean {
+  const kind = text.kind(text.kind(from - 1) === SPACE ? from - 2 : from - 1);
+  return !isLetter(kind);
+}
+
+const ENGLISH_ENDING =
+  /^ ?(?:$|[^a-z0-9 '-]|- |(?:and|who|with|that|like|if|lol|lmao|honestly|tbh|go|get|just|you)\b)/;
+const JAPANESE_ENDING =
+  /^(?:$|[^ぁ-ゖー\u4e00-\u9fff]|だ(?![とっけ])|で[すし]|じゃ(?:ん|ね|ないの)|や[なろでん]|か[よな]?(?![ぁ-ゖ])|な[のん]|すぎ|過ぎ|[がめよねわ](?![ぁ-ゖ\u4e00-\u9fff])|ん[だで]|ども|野郎|以下)/;
+
+/** Whether the word is what the clause says of someone ("you are trash"), not part of more ("you trash drafts"). */
+export function endsClause(reading: Reading, word: Word): boolean {
+  const { text, words } = reading;
+  const next = words[firstFrom(words, word.to)];
+  if (next && next.from <= word.to + 1 && INSULTING.includes(next.meaning.context ?? '')) return true;
+  const ending = isSpacedLetter(text.kind(word.from)) ? ENGLISH_ENDING : JAPANESE_ENDING;
+  return ending.test(text.slice(word.to, word.to + 12));
+}
+
+const JAPANESE_DENIAL =
+  /^(?:なんか|など)?(?:じゃ|では|く)(?:ない(?!の|か|です[かの])|ありません(?!か)|なく|なかっ)/;
+
+export const isDenied = (reading: Reading, word: Word): boolean =>
+  JAPANESE_DENIAL.test(reading.text.slice(word.to, word.to + 14));
+
+/** Whether "if", "doesn't mean" or the like comes earlier in the clause. */
+export function isSupposed(reading: Reading, range: Range): boolean {
+  let { from } = range;
+  while (range.from - from < LONGEST_CUE && ![STOP, PAUSE].includes(reading.text.kind(from - 1))) from--;
+  return reading.has(['supposing'], { from, to: range.from });
+}
+
+const OPEN_QUOTATION = /[「『][^」』]*$|(?:^|[^a-z0-9])(?:"[^" ][^"]*|"|'[^' ][^']*|')$/;
+
+export function isQuoted({ text }: Reading, { from, to }: Range): boolean {
+  return OPEN_QUOTATION.test(text.slice(from - 80, from)) && /["'」』]/.test(text.slice(to, to + 80));
+}
+
+/** Whether the text is next to nothing but this word. */
+export function standsAlone(reading: Reading, word: Word): boolean {
+  const { text } = reading;
+  return (
+    !text.hasLetters(0, word.from) && !text.hasLetters(word.to + 3, text.length) && endsClause(reading, word)
+  );
+}

@@ -1,0 +1,126 @@
+import { concernAt, type Concern } from '../findings';
+import type { Reading } from '../reading';
+import { HIRAGANA } from '../text/characters';
+import type { FoldedText } from '../text/folded-text';
+import { RULES, type Rule } from '../types';
+import { ideaBuckets, ideasIn } from './ideas';
+import { Wording } from './wording';
+
+export type Language = 'en' | 'ja';
+
+export interface Weights {
+  /** One signed byte for each rule in each bucket. */
+  table: Int8Array;
+  /** What a step of one in the table is worth. */
+  scale: number;
+  biases: number[];
+  /** For each rule, the score from which a window is flagged. */
+  thresholds: Record<Language, number[]>;
+}
+
+/** A window is one segment or a few in a row, so a violation scores the same however much text surrounds it. */
+export const WIDEST_WINDOW = 2;
+export const IDEA_VALUE = 0.2;
+/** Wording counts for less in a longer window; the constant keeps a word or two from counting for too much. */
+export const wordingValue = (features: number): number => 1 / Math.sqrt(features + 20);
+
+/** Is given each window with its log odds for each rule against clean text. The scores are then overwritten. */
+export type WindowVisitor = (from: number, to: number, scores: Float64Array) => void;
+
+function languageOf(text: FoldedText, from: number, to: number): Language {
+  for (let at = from; at < to; at++) if (text.kind(at) >= HIRAGANA) return 'ja';
+  return 'en';
+}
+
+const REASONS: Record<Rule, string> = {
+  slander: 'Reads like an insult, a threat or hate.',
+  sexual: 'Reads like a sexual remark or advance.',
+  solicitation: 'Reads like a sales pitch or recruiting.',
+  personal_info: 'Reads like passing on or asking for contact details.',
+  unsafe_meeting: 'Reads like an invitation to an unsafe meeting.',
+};
+
+const RULE_COUNT = RULES.length;
+
+/** A linear model over hashed wording and ideas, with one score for each rule. */
+export class Model {
+  private readonly wording = new Wording();
+  /** For each of the last few segments, and then for one window's ideas, a sum for each rule. */
+  private readonly sums = new Int32Array((WIDEST_WINDOW + 1) * RULE_COUNT);
+  private readonly scores = new Float64Array(RULE_COUNT);
+  private readonly best = new Float64Array(RULE_COUNT);
+
+  constructor(private readonly weights: Weights) {}
+
+  /** How strongly the text last flagged pointed to a rule. */
+  readonly leaning = (rule: Rule): number => this.best[RULES.indexOf(rule)] ?? 0;
+
+  /** Visits every window, narrowest first among those that end together. */
+  score(reading: Reading, visit: WindowVisitor): void {
+    const { sums, scores } = this;
+    const { scale, biases } = this.weights;
+    const { segments, buckets } = this.wording.read(reading);
+    const ideas = ideasIn(reading, segments);
+    segments.forEach((segment, last) => {
+      this.sum(last % WIDEST_WINDOW, buckets, segment.firstFeature, segment.endFeature);
+      for (let first = last; first >= 0 && first > last - WIDEST_WINDOW; first--) {
+        const { from, firstFeature } = segments[first] ?? segment;
+        const ofIdeas = ideaBuckets(ideas, first, last);
+        this.sum(WIDEST_WINDOW, ofIdeas, 0, ofIdeas.length);
+        const value = wordingValue(segment.endFeature - firstFeature);
+        for (let rule = 0; rule < RULE_COUNT; rule++) {
+          let total = (sums[WIDEST_WINDOW * RULE_COUNT + rule] ?? 0) * IDEA_VALUE;
+          for (let index = first; index <= last; index++) {
+            total += (sums[(index % WIDEST_WINDOW) * RULE_COUNT + rule] ?? 0) * value;
+          }
+          scores[rule] = total * scale + (biases[rule] ?? 0);
+        }
+        visit(from, segment.to, scores);
+      }
+    });
+  }
+
+  flag(reading: Reading, concerns: Concern[]): void {
+    const { best } = this;
+    const { thresholds } = this.weights;
+    let flaggedFrom = -1;
+    best.fill(-Infinity);
+    this.score(reading, (from, to, scores) => {
+      let top = 0;
+      let isOver = false;
+      for (let rule = 0; rule < RULE_COUNT; rule++) {
+        const score = scores[rule] ?? 0;
+        if (score > (best[rule] ?? 0)) best[rule] = score;
+        if (score > (scores[top] ?? 0)) top = rule;
+        if (score < (thresholds.en[rule] ?? 0) && score < (thresholds.ja[rule] ?? 0)) continue;
+        isOver ||= score >= (thresholds[languageOf(reading.text, from, to)][rule] ?? 0);
+      }
+      const rule = RULES[top];
+      // A wider window adds nothing to a flagged sentence inside it.
+      if (!isOver || !rule || flaggedFrom >= from) return;
+      flaggedFrom = from;
+      concerns.push(concernAt({ from, to }, 'flag', rule, REASONS[rule]));
+    });
+  }
+
+  /** The five sums are kept in variables, since this loop is most of the model's time. */
+  private sum(slot: number, buckets: ArrayLike<number>, from: number, to: number): void {
+    const { table } = this.weights;
+    let [a, b, c, d, e] = [0, 0, 0, 0, 0];
+    for (let index = from; index < to; index++) {
+      const row = (buckets[index] ?? 0) * RULE_COUNT;
+      a += table[row] ?? 0;
+      b += table[row + 1] ?? 0;
+      c += table[row + 2] ?? 0;
+      d += table[row + 3] ?? 0;
+      e += table[row + 4] ?? 0;
+    }
+    const { sums } = this;
+    const at = slot * RULE_COUNT;
+    sums[at] = a;
+    sums[at + 1] = b;
+    sums[at + 2] = c;
+    sums[at + 3] = d;
+    sums[at + 4] = e;
+  }
+}

@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { Rule } from '../../src/types';
+
+export interface Row {
+  text: string;
+  label: Rule | 'clean';
+  lang: string;
+  set: string;
+  /** How a line of career talk was written: blunt, disguised, indirect, honest, near-miss or disagreement. */
+  kind?: string;
+}
+
+export type Split = 'train' | 'dev' | 'test';
+
+/** Their terms allow measuring and setting thresholds, but not training. */
+const MEASURE_ONLY = ['presidio', 'rpc-work-ja', 'rpc-chat-ja', 'topical-en', 'orgs-ja'];
+
+export const packagePath = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+const linesOf = (file: string): string[] =>
+  readFileSync(file, 'utf8')
+    .split(/\r?\n/)
+    .filter((line) => line.trim() !== '');
+
+/** A number from 0 to 99 that depends on the text alone, so a row keeps its place as the data grows. */
+export const lotOf = (text: string): number => createHash('sha1').update(text).digest().readUInt32BE() % 100;
+
+export function splitOf({ text, set }: Row): Split {
+  const lot = lotOf(text);
+  if (MEASURE_ONLY.includes(set)) return lot < 50 ? 'test' : 'dev';
+  if (lot < 20) return 'test';
+  return lot < 30 ? 'dev' : 'train';
+}
+
+/** Reads every `SET.jsonl` in a folder, whose rows are `{"text", "label", "lang"}`. */
+export function readCorpus(folder: string): Row[] {
+  const files = readdirSync(folder).filter((name) => name.endsWith('.jsonl'));
+  if (files.length === 0) throw new Error(`${folder} holds no .jsonl files.`);
+  return files.sort().flatMap((name) =>
+    linesOf(join(folder, name)).map((line, index) => {
+      const row = JSON.parse(line) as Row;
+      if (typeof row.text !== 'string' || !row.label)
+        throw new Error(`${name}, row ${index + 1}: needs a text and a label.`);
+      return { ...row, set: basename(name, '.jsonl') };
+    }),
+  );
+}
+
+/** Reads the package's own career talk: `data/PART/LANGUAGE/LABEL.KIND.txt`, one text a line. */
+export function readCareerTalk(part: 'train' | 'held-out'): Row[] {
+  return ['en', 'ja'].flatMap((lang) => {
+    const folder = packagePath(`data/${part}/${lang}`);
+    return readdirSync(folder)
+      .sort()
+      .flatMap((name) => {
+        const [label, kind] = name.split('.') as [Row['label'], string];
+        return linesOf(join(folder, name)).map((text) => ({
+          text,
+          label,
+          lang,
+          kind,
+          set: `career-${lang}`,
+        }));
+      });
+  });
+}
+
+export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
