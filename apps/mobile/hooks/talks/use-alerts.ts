@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteQuery } from '@/hooks/use-route-query';
@@ -27,12 +27,11 @@ export function askToNotify(): void {
 
 function useChange<T>(value: T | undefined, onChange: (before: T, after: T) => void): void {
   const last = useRef(value);
-  const changed = useEffectEvent(onChange);
   useEffect(() => {
     if (last.current !== undefined && value !== undefined && last.current !== value)
-      changed(last.current, value);
+      onChange(last.current, value);
     last.current = value;
-  }, [value]);
+  }, [value, onChange]);
 }
 
 function useReminders(): void {
