@@ -1,6 +1,5 @@
 // Draws every image in this folder: npx tsx apps/mobile/assets/draw.ts
 import { palettes } from '@alumni/palette';
-import path from 'node:path';
 import sharp from 'sharp';
 
 const { light, dark } = palettes;
@@ -38,8 +37,5 @@ const IMAGES: [name: string, pixels: number, drawing: string][] = [
 
 for (const [name, pixels, drawing] of IMAGES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024">${drawing}</svg>`;
-  void sharp(Buffer.from(svg))
-    .resize(pixels)
-    .png({ compressionLevel: 9 })
-    .toFile(path.join(__dirname, `${name}.png`));
+  void sharp(Buffer.from(svg)).resize(pixels).png({ compressionLevel: 9 }).toFile(`${__dirname}/${name}.png`);
 }
