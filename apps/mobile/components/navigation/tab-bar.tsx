@@ -56,6 +56,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const counts: Partial<Record<TabName, number>> = inbox
     ? { talks: inbox.unreadMessages + inbox.pendingRequests, offers: inbox.openOffers }
     : {};
+
+  function open({ route }: TabItem): void {
+    // A list listens for this, to scroll to its top when its own tab is tapped.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find(({ name }) => name === route)?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(route);
+  }
+
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab) => (
@@ -64,7 +75,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           tab={tab}
           count={counts[tab.name]}
           active={state.routes[state.index]?.name === tab.route}
-          onPress={() => navigation.navigate(tab.route)}
+          onPress={() => open(tab)}
         />
       ))}
     </View>

@@ -29,7 +29,7 @@ export function PersonActions({ person }: { person: PersonDetail }): ReactElemen
           pill
           compact
           grow
-          variant="outlined"
+          variant="plain"
           icon="flag-outline"
           label="Report"
           onPress={() => openReport('user', person.id)}
@@ -38,7 +38,7 @@ export function PersonActions({ person }: { person: PersonDetail }): ReactElemen
           pill
           compact
           grow
-          variant="outlined"
+          variant="plain"
           icon="ban-outline"
           label="Block"
           onPress={() => block(person)}

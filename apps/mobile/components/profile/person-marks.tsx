@@ -1,5 +1,6 @@
 import { formatRating, type Rating } from '@alumni/contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Badge, Icon, Row, Text } from '@/components/ui';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -17,17 +18,15 @@ export function RatingLine({ rating }: { rating: Rating }): ReactElement {
   );
 }
 
-export function TrustBadges({
-  verified,
-  isRecruiter,
-}: {
-  verified: boolean;
-  isRecruiter: boolean;
-}): ReactElement {
+export function RecruiterBadge(): ReactElement {
+  return <Badge label="Recruiter" tone="warning" icon="briefcase" />;
+}
+
+/** The verified badge where there is room only for its icon. */
+export function VerifiedMark(): ReactElement {
   return (
-    <>
-      {verified && <Badge label="Verified" tone="success" icon="shield-checkmark" />}
-      {isRecruiter && <Badge label="Recruiter" tone="warning" icon="briefcase" />}
-    </>
+    <View accessible role="img" aria-label="Verified">
+      <Icon name="shield-checkmark" size={16} ink="accent" />
+    </View>
   );
 }

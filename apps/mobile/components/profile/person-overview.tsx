@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Badge, Card, Column, Row, Text } from '@/components/ui';
 import { paletteStyles } from '@/hooks/use-palette';
-import { TrustBadges } from './person-marks';
+import { RecruiterBadge } from './person-marks';
 
 type Fact = [label: string, value: string];
 
@@ -57,7 +57,8 @@ export function PersonOverview({
         </Column>
         <Row wrap style={styles.badges}>
           {person.role === 'student' && <Badge label="Student" tone="info" icon="school" />}
-          <TrustBadges {...person} />
+          {person.verified && <Badge label="Verified" tone="success" icon="shield-checkmark" />}
+          {person.isRecruiter && <RecruiterBadge />}
           {person.repliesFast && <Badge label="Replies fast" tone="info" icon="flash" />}
         </Row>
         {tiles.length > 0 && (

@@ -2,7 +2,7 @@ import { initialsOfName, LIMITS } from '@alumni/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormField, FormText } from '@/components/form';
-import { Card, Checkbox, ChipChoices, Select, Text } from '@/components/ui';
+import { Card, Checkbox, MultiSelect, Select, Text } from '@/components/ui';
 import { INDUSTRY_OPTIONS } from '@/constants/industry-options';
 import type { ProfileForm } from '@/hooks/use-profile-form';
 
@@ -70,11 +70,11 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
         <Text variant="section">{isWorker ? 'How you can help' : 'What you are looking for'}</Text>
         <FormField form={form} name="industries">
           {({ value = [], ...field }) => (
-            <ChipChoices
+            <MultiSelect
               {...field}
               value={value}
               label={isWorker ? 'Industries you can advise on' : 'Wished industries'}
-              hint={`Choose up to ${LIMITS.industries}.`}
+              hint={`Optional. Choose up to ${LIMITS.industries}.`}
               options={INDUSTRY_OPTIONS}
               max={LIMITS.industries}
             />

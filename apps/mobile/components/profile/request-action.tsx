@@ -69,7 +69,18 @@ export function RequestAction({ person: { id, name, relation } }: { person: Pers
         />
       );
     case 'not_verified':
-      return <SendRequest note="Verification pending" />;
+      return (
+        <>
+          <Button
+            compact
+            variant="plain"
+            icon="hourglass-outline"
+            label="Verification pending"
+            onPress={() => router.push('/verification')}
+          />
+          <SendRequest />
+        </>
+      );
     case 'paused':
       return <SendRequest note="They are not taking new requests at the moment." />;
     case 'declined_recently':

@@ -2,40 +2,41 @@ import { INDUSTRY_NAMES, MATCH_REASON_NAMES, type Match } from '@alumni/contract
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RatingLine, TrustBadges } from '@/components/profile/person-marks';
+import { RatingLine, RecruiterBadge, VerifiedMark } from '@/components/profile/person-marks';
 import { Avatar, Badge, Card, Row, Text } from '@/components/ui';
 
-function summaryOf({ employment, university, gradYear, industries }: Match): [string, string] {
-  if (employment)
-    return [employment.company, `${employment.jobType} · ${INDUSTRY_NAMES[employment.industry]}`];
-  return [
-    university,
-    [`Class of ${gradYear}`, ...industries.map((industry) => INDUSTRY_NAMES[industry])].join(' · '),
-  ];
+function linesOf({ employment, university, gradYear, industries }: Match): string[] {
+  if (employment) return [employment.company, employment.jobType, INDUSTRY_NAMES[employment.industry]];
+  const wished = industries.map((industry) => INDUSTRY_NAMES[industry]).join(', ');
+  return [university, `Class of ${gradYear}`, wished].filter(Boolean);
 }
 
 export function MatchCard({ match }: { match: Match }): ReactElement {
-  const [where, what] = summaryOf(match);
+  const [affiliation, ...details] = linesOf(match);
   return (
     <Card onPress={() => router.push(`/people/${match.id}`)}>
       <Row gap="md" style={styles.top}>
         <Avatar name={match.initials} size={54} />
         <View style={styles.words}>
-          <Text variant="name" numberOfLines={1}>
-            {match.name}
-          </Text>
+          <Row gap="xs">
+            <Text variant="name" numberOfLines={1} style={styles.name}>
+              {match.name}
+            </Text>
+            {match.verified && <VerifiedMark />}
+          </Row>
           <Text variant="label" numberOfLines={2}>
-            {where}
+            {affiliation}
           </Text>
-          <Text variant="small" ink="quiet" numberOfLines={2}>
-            {what}
-          </Text>
+          {details.map((detail, line) => (
+            <Text key={line} variant="small" ink="quiet" numberOfLines={1}>
+              {detail}
+            </Text>
+          ))}
           {match.role === 'worker' && <RatingLine rating={match.rating} />}
         </View>
       </Row>
-      {(match.verified || match.reasons.length > 0) && (
+      {(match.isRecruiter || match.reasons.length > 0) && (
         <Row wrap style={styles.pills}>
-          <TrustBadges {...match} />
           {match.reasons.map((reason) => (
             <Badge
               key={reason}
@@ -43,6 +44,7 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
               tone={reason === 'other_field' ? 'neutral' : 'info'}
             />
           ))}
+          {match.isRecruiter && <RecruiterBadge />}
         </Row>
       )}
     </Card>
@@ -51,6 +53,7 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 1 },
+  name: { flexShrink: 1 },
   pills: { gap: 6 },
 });

@@ -20,6 +20,7 @@ export function Checkbox({ label, hint, error, value = false, onChange, disabled
       <Touch
         role="checkbox"
         aria-label={label}
+        accessibilityHint={hint}
         aria-checked={value}
         disabled={disabled}
         onPress={() => onChange(!value)}
@@ -30,10 +31,13 @@ export function Checkbox({ label, hint, error, value = false, onChange, disabled
           size={MARK}
           ink={value ? 'accent' : error ? 'danger' : 'quiet'}
         />
-        <Text style={styles.label}>{label}</Text>
+        <View style={styles.label}>
+          <Text>{label}</Text>
+          <FieldNote hint={hint} />
+        </View>
       </Touch>
       <View style={styles.note}>
-        <FieldNote hint={hint} error={error} />
+        <FieldNote error={error} />
       </View>
     </View>
   );

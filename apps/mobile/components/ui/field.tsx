@@ -1,6 +1,6 @@
 import { radius, size, space } from '@alumni/palette';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { paletteStyles } from '@/hooks/use-palette';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -70,7 +70,10 @@ export function PickerOpener({ shown, placeholder, icon, onPress, ...field }: Op
     <Field {...field}>
       <Touch
         aria-label={`${field.label}: ${shown ?? placeholder}`}
-        onPress={onPress}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={[styles.box, styles.opener, !!field.error && styles.invalid]}
       >
         <Text ink={shown ? 'text' : 'quiet'} style={[styles.grow, styles.value]}>

@@ -17,7 +17,7 @@ export { PromptLayer } from './prompt-layer';
 export { FactRow, LinkRow, RowGroup, SwitchRow } from './rows';
 export { Screen, ScrollScreen } from './screen';
 export { Segments } from './segments';
-export { ChipChoice, ChipChoices, Select } from './select';
+export { ChipChoice, MultiSelect, Select } from './select';
 export { Sheet } from './sheet';
 export { Column, Row } from './stack';
 export { Stars } from './stars';

@@ -1,6 +1,7 @@
 import { space } from '@alumni/palette';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { useOnline } from '@/lib/connection';
@@ -34,6 +35,8 @@ export function PagedList<T extends { id: string }>({
   const colors = usePalette();
   const online = useOnline();
   const [pulled, setPulled] = useState(false);
+  const ref = useRef<FlashListRef<T>>(null);
+  useScrollToTop(ref);
 
   async function refresh(): Promise<void> {
     if (!online) return;
@@ -45,6 +48,7 @@ export function PagedList<T extends { id: string }>({
   const failure = online && list.items ? list.error?.message : undefined;
   return (
     <FlashList
+      ref={ref}
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
-import { RadioCard } from './checkbox';
+import { View } from 'react-native';
+import { Button } from './button';
+import { Checkbox, RadioCard } from './checkbox';
 import { Chip, ChipRow } from './chip';
-import { Field, PickerOpener, type FieldProps, type Option } from './field';
+import { Field, FieldNote, PickerOpener, type FieldProps, type Option } from './field';
 import { Sheet } from './sheet';
 import { Column } from './stack';
 
@@ -28,10 +29,7 @@ export function Select<T>({
         icon="chevron-down"
         placeholder={placeholder}
         shown={options.find((option) => option.value === value)?.label}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
       />
       <Sheet title={field.label} open={open} onClose={() => setOpen(false)}>
         <Column role="radiogroup" aria-label={field.label} gap="sm">
@@ -78,30 +76,42 @@ interface ManyProps<T> extends FieldProps {
   max?: number;
 }
 
-/** Any number of a few. */
-export function ChipChoices<T>({
+/** Several of a long list, ticked in a sheet. */
+export function MultiSelect<T>({
   options,
   value,
   onChange,
   max = Infinity,
   ...field
 }: ManyProps<T>): ReactElement {
-  const toggle = (item: T): void =>
-    onChange(value.includes(item) ? value.filter((other) => other !== item) : [...value, item]);
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const chosen = options.filter((option) => value.includes(option.value));
   return (
-    <Field {...field}>
-      <ChipRow role="group" aria-label={field.label}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            role="checkbox"
-            label={option.label}
-            chosen={value.includes(option.value)}
-            disabled={value.length >= max && !value.includes(option.value)}
-            onPress={() => toggle(option.value)}
-          />
-        ))}
-      </ChipRow>
-    </Field>
+    <>
+      <PickerOpener
+        {...field}
+        icon="chevron-down"
+        placeholder="Choose"
+        shown={chosen.map(({ label }) => label).join(', ') || undefined}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet title={field.label} open={open} onClose={close} footer={<Button label="Done" onPress={close} />}>
+        <FieldNote hint={field.hint} />
+        <View role="group" aria-label={field.label}>
+          {options.map((option) => (
+            <Checkbox
+              key={option.label}
+              label={option.label}
+              value={chosen.includes(option)}
+              disabled={value.length >= max && !chosen.includes(option)}
+              onChange={(ticked) =>
+                onChange(ticked ? [...value, option.value] : value.filter((other) => other !== option.value))
+              }
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
   );
 }

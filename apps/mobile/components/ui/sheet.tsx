@@ -1,6 +1,6 @@
 import { radius, size, space } from '@alumni/palette';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paletteStyles } from '@/hooks/use-palette';
 import { useSpring } from '@/hooks/use-spring';
@@ -27,7 +27,11 @@ function Panel({ title, onClose, footer, children }: Props): ReactElement {
   const translateY = useSpring(0, 48);
   return (
     <KeyboardAvoider offset={-insets.bottom} style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={StyleSheet.absoluteFill}
+      />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}

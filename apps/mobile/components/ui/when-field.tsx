@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { Button } from './button';
 import { PickerOpener } from './field';
@@ -23,7 +23,6 @@ export function WhenField({ mode, value, onChange, earliest, ...field }: WhenFie
   const minimumDate = earliest ? read(earliest).toJSDate() : undefined;
 
   function open(): void {
-    Keyboard.dismiss();
     const start = value ? read(value).toJSDate() : (minimumDate ?? DateTime.now().startOf('hour').toJSDate());
     if (Platform.OS === 'ios') return setDraft(start);
     DateTimePickerAndroid.open({
