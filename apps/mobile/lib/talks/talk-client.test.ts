@@ -111,6 +111,13 @@ describe('catching up', () => {
     expect(phone.messages).toEqual(phone.thread.messages);
   });
 
+  test('a late copy of a message does not bring back removed text', async () => {
+    const phone = await phoneWith(0);
+    const original = phone.thread.post('insult');
+    phone.wire.play(original, phone.thread.toggle(0), original);
+    expect(phone.messages).toMatchObject([{ removed: true, text: '' }]);
+  });
+
   test('a long thread opens with one page, and a long absence costs a few', async () => {
     const phone = await phoneWith(5000);
     expect(phone.messages).toHaveLength(50);
