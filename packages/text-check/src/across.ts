@@ -17,13 +17,17 @@ const flagged = (rule: Rule, span: Span): Finding => ({
   reasons: ['Read with the messages before it, this spells something that would be refused.'],
 });
 
-/** A refusal that starts before the last message and ends in it. */
-function splitRefusal(reader: Reader, earlier: string, last: string): Finding | null {
+/** A refusal that reaches into the last message, and that the last message would not earn alone. */
+function splitRefusal(
+  reader: Reader,
+  earlier: string,
+  last: string,
+  isRefusedAlone: boolean,
+): Finding | null {
   const reading = reader.read(earlier + last.slice(0, REACH));
   for (const concern of sharedConcerns(reading, 'message').filter(refuses)) {
-    const [start, end] = reading.text.span(concern);
-    if (start < earlier.length && end > earlier.length)
-      return flagged(concern.rule, [0, end - earlier.length]);
+    const [start, end] = reading.text.span(concern).map((offset) => offset - earlier.length) as Span;
+    if (end > 0 && (start < 0 || !isRefusedAlone)) return flagged(concern.rule, [0, end]);
   }
   return null;
 }
@@ -60,10 +64,11 @@ export function checkAcross(reader: Reader, texts: readonly string[]): Finding {
   const earlier = texts.slice(-MOST_MESSAGES, -1).map((text) => text.slice(-REACH));
   const last = texts[texts.length - 1] ?? '';
   if (earlier.length === 0) return pass();
+  const isRefusedAlone = sharedConcerns(reader.read(last.slice(0, REACH)), 'message').some(refuses);
   // A word's pieces join directly, from any message on; a phrase's words join with spaces.
   const joins = [...earlier.map((_, first) => earlier.slice(first).join('')), `${earlier.join(' ')} `];
   for (const joined of new Set(joins.map((join) => join.slice(-REACH)))) {
-    const finding = splitRefusal(reader, joined, last);
+    const finding = splitRefusal(reader, joined, last, isRefusedAlone);
     if (finding) return finding;
   }
   return splitNumber(reader, earlier, last) ?? pass();

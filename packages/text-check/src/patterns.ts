@@ -3,6 +3,7 @@ import type { Cue } from './lexicon/cues';
 import { PATTERNS, type Pattern } from './lexicon/patterns';
 import type { Hint, Reading } from './reading';
 import { isSpacedLetter } from './text/characters';
+import type { Rule } from './types';
 
 /** Whoever tells of a thing, or warns of it, is not doing it. */
 const RETOLD: readonly Cue[] = ['reported', 'warning'];
@@ -35,12 +36,16 @@ function concernFrom(reading: Reading, anchor: Hint, pattern: Pattern): Concern 
 }
 
 /** Flags cues that are harmless apart and telling together. */
-export function findPatterns(reading: Reading, concerns: Concern[]): void {
+export function findPatterns(
+  reading: Reading,
+  concerns: Concern[],
+  isPlausible: (rule: Rule) => boolean,
+): void {
   for (const hint of reading.hints) {
     const patterns = BY_ANCHOR.get(hint.meaning);
     if (!patterns || reading.isAllowed(hint)) continue;
     for (const pattern of patterns) {
-      const concern = concernFrom(reading, hint, pattern);
+      const concern = isPlausible(pattern.rule) && concernFrom(reading, hint, pattern);
       if (concern) concerns.push(concern);
     }
   }

@@ -1,4 +1,5 @@
 import type { Cue } from './lexicon/cues';
+import { GRAMMAR_CUES } from './lexicon/cues/context';
 import { Matcher } from './match/matcher';
 import { termsFor, type Match, type Term } from './match/term';
 import { exceptions, phrases } from './lexicon/phrases';
@@ -80,6 +81,7 @@ const isHint = (match: Match<ListEntry | Cue>): match is Hint => typeof match.me
 /** Reads texts for a word list and a set of cues at once. A reading is good until the next one is made. */
 export class Reader {
   private readonly text = new FoldedText();
+  private readonly grammar = new Matcher(cueTerms([GRAMMAR_CUES]));
   private readonly matcher: Matcher<ListEntry | Cue>;
 
   constructor(entries: readonly ListEntry[], cues: readonly Term<Cue>[]) {
@@ -97,6 +99,19 @@ export class Reader {
       // Keeping only those that reach further leaves the list in order of ends too.
       else if (!reading.isAllowed(match)) reading.allowed.push(match);
     }
+    if (reading.words.length > 0) this.addGrammar(reading);
     return reading;
+  }
+
+  private addGrammar(reading: Reading): void {
+    let readTo = 0;
+    for (const word of reading.words) {
+      if (word.to <= readTo) continue;
+      const { from, to } = reading.sentenceAround(word);
+      for (const hint of this.grammar.find(reading.text, Math.max(from, readTo), to))
+        reading.hints.push(hint);
+      readTo = to;
+    }
+    reading.hints.sort((a, b) => a.from - b.from);
   }
 }

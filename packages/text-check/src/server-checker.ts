@@ -22,6 +22,9 @@ const ALL_CUES = cueTerms([
   SOLICITATION_CUES,
 ]);
 
+/** A pattern is blind to all but its cues, so it gives way where the model's log odds are as low as this. */
+const SURELY_CLEAN = -3.5;
+
 export const serverReader = (entries: readonly ListEntry[]): Reader => new Reader(entries, ALL_CUES);
 
 export function checkerWith(entries: readonly ListEntry[], weights: Weights): ServerChecker {
@@ -32,8 +35,8 @@ export function checkerWith(entries: readonly ListEntry[], weights: Weights): Se
       const reading = reader.read(text);
       const concerns = sharedConcerns(reading, surface);
       if (concerns.some(refuses)) return conclude(reading.text, concerns);
-      findPatterns(reading, concerns);
       model.flag(reading, concerns);
+      findPatterns(reading, concerns, (rule) => model.leaning(rule) > SURELY_CLEAN);
       return conclude(reading.text, concerns, model.leaning);
     },
     checkAcross: (texts) => checkAcross(reader, texts),

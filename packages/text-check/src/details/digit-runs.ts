@@ -111,8 +111,11 @@ function endOfSeparator(text: FoldedText, from: number): number {
 }
 
 export function readDigitRun(text: FoldedText, at: number): DigitRun {
-  // "o9o" starts with a letter.
-  const from = text.code(at - 1) === codeOf('o') && text.kind(at - 2) !== ALPHABET ? at - 1 : at;
+  // "o9o" and "zero9zero" start before their first figure.
+  const zero = ['zero', 'o'].find(
+    (name) => text.holds(name, at - name.length) && text.kind(at - name.length - 1) !== ALPHABET,
+  );
+  const from = at - (zero?.length ?? 0);
   const run: DigitRun = { from, to: from, groups: [], digits: '' };
   for (let group = readGroup(text, from, ''); group;) {
     run.groups.push(group);

@@ -6,7 +6,7 @@ const WHAT = 'a messenger or social id';
 
 const HANDLE = String.raw`@?[a-z_][a-z0-9_.#-]{1,30}[a-z0-9_]`;
 /** What leads from a service's name to the id: "LINE ID: …", "my insta is …", 「インスタは…」. */
-const LEAD = String.raw`(?:[ の]?(id|あいでぃー?|handle|username|user name|account|name|tag|あかうんと|垢))?( is | it's |'s | at | ?[:=→はも、,-]+ ?| )?[ 「"'(]{0,2}`;
+const LEAD = String.raw`(?:[ の]?(id|あいでぃー?|handle|username|user name|account|name|tag|あかうんと|垢))?( is | it's |'s | at | me at (?:live:)?| ?[:=→はも、,-]+ ?| )?[ 「"'(]{0,2}`;
 const LED_HANDLE = new RegExp(`^${LEAD}(${HANDLE})`);
 const LATER_HANDLE =
   /(?:^|[^a-z0-9_./@:=?-])(@?[a-z][a-z0-9.]{0,20}_[a-z0-9_.]{0,20}[a-z0-9_]|@?[a-z][a-z.]{2,20}\d{2,6})(?![a-z0-9/@])/;
@@ -55,6 +55,7 @@ export function profileLinkAt(reading: Reading, host: Hint): Detail | null {
   const isOfficial = reading.has(['official'], widened(host, 50, 50));
   const isInvitation = INVITING.test(text.slice(host.from, host.to));
   if (isOfficial && !isInvitation) return null;
-  const isCertain = !isOfficial && !/linkedin|\/status\/|\/p\//.test(text.slice(host.from, host.to) + path);
+  const isCertain =
+    !isOfficial && !/linkedin|\/status\/|com\/p\//.test(text.slice(host.from, host.to) + path);
   return detailAt(widened(host, 0, path.length), 'a link to a personal account or chat', isCertain);
 }

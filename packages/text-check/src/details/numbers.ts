@@ -7,11 +7,13 @@ import type { DigitGroup, DigitRun } from './digit-runs';
 
 const FEWEST_DIGITS = 7;
 const MOST_DIGITS = 19;
+/** A run with more groups than this is a table, not a way to pass on a number. */
+const MOST_GROUPS_TRIED = 24;
 const PHONE = 'a phone number';
 
 export const JAPANESE_MOBILE = /^(?:0|81)[5-9]0\d{8}$/;
 /** Free and shared-cost lines belong to businesses. */
-const BUSINESS_LINE = /^0(?:120|570|800)/;
+const isBusinessLine = (groups: DigitGroup[]): boolean => /^0(?:120|570|800$)/.test(groups[0]?.digits ?? '');
 const YEAR = /^(?:19[5-9]|20[0-4])\d$/;
 const AMOUNT_AFTER =
   /^ ?(?:円|万|億|人|名|件|株|点|%|yen|jpy|usd|dollars|people|users|units|shares|views|points)/;
@@ -56,7 +58,7 @@ function byForm(groups: DigitGroup[], isInternational: boolean): [what: string, 
   const shape =
     groups.length === digits.length ? `${digits.length}` : groups.map((g) => g.digits.length).join('-');
   const isList = groups.slice(1).some((group) => /[,、/]/.test(group.separator));
-  if (isPhoneNumber({ digits, shape, isList, isInternational })) return [PHONE, !BUSINESS_LINE.test(digits)];
+  if (isPhoneNumber({ digits, shape, isList, isInternational })) return [PHONE, !isBusinessLine(groups)];
   if (isList) return null;
   if (/^(?:1[456]|4-4-4-4|4-6-[45])$/.test(shape) && /^[2-6]/.test(digits)) {
     if (passesLuhn(digits)) return ['a card number', true];
@@ -68,10 +70,10 @@ function byForm(groups: DigitGroup[], isInternational: boolean): [what: string, 
     : null;
 }
 
-/** Tries each stretch of whole groups, since a number may stand next to a date or another number. */
+/** The longest number in any stretch of whole groups, since a number may stand next to a date or another number. */
 function formIn(reading: Reading, { groups }: DigitRun): Detail | null {
-  let doubtful: Detail | null = null;
-  for (const [index, first] of groups.entries()) {
+  let found: Detail | null = null;
+  for (const [index, first] of groups.slice(0, MOST_GROUPS_TRIED).entries()) {
     const isInternational = /(?:\+|plus |ぷらす)\(?$/.test(reading.text.slice(first.from - 5, first.from));
     if (index > 0 && !isInternational && !first.digits.startsWith('0')) continue;
     const stretch: DigitGroup[] = [];
@@ -83,11 +85,12 @@ function formIn(reading: Reading, { groups }: DigitRun): Detail | null {
       if (!form) continue;
       const detail = detailAt({ from: first.from, to: last.to }, ...form);
       const isWhole = stretch.length === groups.length;
-      if (detail.certain && (isWhole || isInternational || !isCalendarOrAmount(groups))) return detail;
-      if (isWhole) doubtful = detail;
+      if (detail.certain ? isWhole || isInternational || !isCalendarOrAmount(groups) : isWhole && !found)
+        found = detail;
     }
+    if (found?.certain) break;
   }
-  return doubtful;
+  return found;
 }
 
 /** What the words before a number call it, and how many digits then make it certain. */
@@ -99,7 +102,7 @@ const NAMED: [cue: Cue, what: string, digits: number][] = [
 
 export function numberIn(reading: Reading, run: DigitRun): Detail | null {
   const { text } = reading;
-  if (run.digits.length < FEWEST_DIGITS || /^0+$/.test(run.digits)) return null;
+  if (run.digits.length < FEWEST_DIGITS || /^0+$|^0?123456789(?:10)?$/.test(run.digits)) return null;
   const before = text.slice(run.from - 80, run.from);
   if (IN_LINK.test(before) || /[¥$£€] ?$/.test(before)) return null;
   if (AMOUNT_AFTER.test(text.slice(run.to, run.to + 9))) return null;
@@ -114,5 +117,5 @@ export function numberIn(reading: Reading, run: DigitRun): Detail | null {
   if (!named) return formed;
   const [, what, certainFrom] = named;
   const isRound = run.digits.endsWith('0000') && run.groups.length === 1;
-  return detailAt(run, what, run.digits.length >= certainFrom && !isRound && !BUSINESS_LINE.test(run.digits));
+  return detailAt(run, what, run.digits.length >= certainFrom && !isRound && !isBusinessLine(run.groups));
 }

@@ -52,7 +52,8 @@ export const PATTERNS: Pattern[] = [
 
   ...under(
     'sexual',
-    'Seems to remark on the reader’s body or looks.',
+    'Seems to be a sexual remark, or one on the reader’s body or looks.',
+    { anchor: 'sexWord', unless: ['topic', 'careerTalk', 'thirdParty', 'declining'] },
     { anchor: 'theirBody', unless: ['topic', 'careerTalk', 'habit'] },
     { anchor: 'flattery', near: [['addressee', 'photo']], unless: ['topic'] },
   ),
@@ -82,6 +83,11 @@ export const PATTERNS: Pattern[] = [
       near: [['riches'], ['scheme', 'recruiting']],
       across: true,
       unless: ['topic', 'careerTalk'],
+    },
+    {
+      anchor: 'recruiting',
+      near: [['riches', 'scheme', 'tooGood']],
+      unless: ['topic', 'careerTalk', 'habit', 'declining'],
     },
     { anchor: 'scheme', near: [['riches'], ['recruiting']], across: true, unless: ['topic', 'careerTalk'] },
     {
@@ -122,9 +128,13 @@ export const PATTERNS: Pattern[] = [
     near: [['group', 'lowlySchool']],
     unless: ['topic', 'selfIs', 'supposing'],
   }),
+  ...under('slander', 'Holds a word that is mostly used to abuse.', {
+    anchor: 'abuse',
+    unless: ['selfIs', 'denial', 'topic', 'chatting', 'supposing'],
+  }),
   ...under('slander', 'Seems to threaten someone.', {
     anchor: 'menace',
-    unless: ['topic', 'supposing', 'careerTalk'],
+    unless: ['topic', 'careerTalk'],
   }),
   ...under('slander', 'Seems to belittle the reader.', {
     anchor: 'belittling',

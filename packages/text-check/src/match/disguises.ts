@@ -13,14 +13,30 @@ const STAND_INS = [
 export const standsFor = new Int32Array(0x10000);
 for (const row of STAND_INS) standsFor[codeOf(row)] = row.charCodeAt(1) | ((row.charCodeAt(2) || 0) << 16);
 
+const DRAWLING_KANA = 'ーっぁぃぅぇぉ';
+/** Every character that may be a disguise even where it stands once. */
+export const DISGUISING = DRAWLING_KANA + STAND_INS.map((row) => row.charAt(0)).join('');
+
 const DRAWLS = 1;
 const DRAWLS_WHEN_REPEATED = 2;
-const drawling = new Uint8Array(0x10000);
-for (const kana of 'ーっぁぃぅぇぉ') drawling[codeOf(kana)] = DRAWLS;
-for (const kana of 'あいうえお') drawling[codeOf(kana)] = DRAWLS_WHEN_REPEATED;
+const STANDS_IN = 4;
+const quirks = new Uint8Array(0x10000);
+for (const row of STAND_INS) quirks[codeOf(row)] = STANDS_IN;
+for (const kana of DRAWLING_KANA) quirks[codeOf(kana)] = (quirks[codeOf(kana)] ?? 0) | DRAWLS;
+for (const kana of 'あいうえお') quirks[codeOf(kana)] = DRAWLS_WHEN_REPEATED;
+
+export const mayStandIn = (code: number): boolean => (quirks[code] ?? 0) >= STANDS_IN;
 
 const LONGEST_STRETCH = 9;
 const APOSTROPHE = codeOf("'");
+
+/** Whether the letter at `at` can only be itself: no stand-in, and no stretching of the letter before it. */
+export function isPlainLetter(codes: Uint16Array, at: number): boolean {
+  const code = codes[at] ?? 0;
+  if (code === codes[at - 1]) return false;
+  const quirk = quirks[code];
+  return quirk === 0 || (quirk === DRAWLS_WHEN_REPEATED && code !== codes[at + 1]);
+}
 
 /** The cell after the one at `at` and whatever only stretches it, as in "fuuuck" and 「きもーーい」. */
 export function endOfStretch(text: FoldedText, at: number): number {
@@ -30,8 +46,8 @@ export function endOfStretch(text: FoldedText, at: number): number {
   for (; end < limit; end++) {
     const code = codes[end] ?? 0;
     if (code === codes[at]) continue;
-    const drawl = drawling[code];
-    if (drawl === 0 || !isKana(text.kind(at))) break;
+    const drawl = quirks[code];
+    if (drawl === 0 || drawl === STANDS_IN || !isKana(text.kind(at))) break;
     if (drawl === DRAWLS_WHEN_REPEATED && code !== codes[end + 1] && code !== codes[end - 1]) break;
   }
   return text.kinds[at] === MASK ? at + 1 : end;
@@ -105,6 +121,9 @@ function continuesSpacedOut(text: FoldedText, first: number, last: number): bool
   return isLoneLetter(text, last + 2) || (isLoneLetter(text, first - 2) && !isWordItself);
 }
 
+const readsLAsI = (text: FoldedText, letters: string, path: Int32Array): boolean =>
+  [...letters].some((letter, index) => letter === 'i' && text.code(path[index] ?? 0) === codeOf('l'));
+
 function masksAreFair(
   text: FoldedText,
   term: Term<unknown>,
@@ -128,6 +147,13 @@ export function likenessOf(text: FoldedText, term: Term<unknown>, path: Int32Arr
   const { length } = letters;
   const first = path[0] ?? 0;
   const last = path[length - 1] ?? 0;
+  if (
+    breaks.length === 0 &&
+    last === first + length - 1 &&
+    text.holds(letters, first) &&
+    endOfStretch(text, last) === last + 1
+  )
+    return 'plain';
   const { standIns, masks, stretches, doublings, gaps, spaces, pauses, lostBreaks } = changesIn(
     text,
     term,
@@ -137,12 +163,14 @@ export function likenessOf(text: FoldedText, term: Term<unknown>, path: Int32Arr
 
   if (term.reach === 'literal') {
     const joinsWords = lostBreaks > 0 && startsSpaced && term.isException;
-    const splitsWords = term.isException && gaps > 0 && !isSpacedOut;
+    const splitsWords = term.isException && gaps > 0 && (!isSpacedOut || breaks.length > 0);
     return masks + stretches > 0 || joinsWords || splitsWords ? null : 'plain';
   }
   if (standIns + masks === length) return null;
+  // An "l" passes for an "I" in "ldiot", but "fall" is no "fail".
+  if (standIns > 0 && (term.reach === 'cue' || length < 5) && readsLAsI(text, letters, path)) return null;
   if (masks > 0 && !masksAreFair(text, term, masks, first, last)) return null;
-  if (lostBreaks > 0 && length <= 5 && term.reach !== 'cue') return null;
+  if (lostBreaks > 0 && length <= (term.reach === 'cue' ? 6 : 5) && !term.spelling.isContraction) return null;
   if (lostBreaks > 0 && text.code(first) <= codeOf('9')) return null;
   if (pauses > 0 && !(isSpacedOut && (length > 2 || !isLetter(text.kind(first - 1))))) return null;
 
@@ -153,7 +181,8 @@ export function likenessOf(text: FoldedText, term: Term<unknown>, path: Int32Arr
       return null;
     if (spaces > 0 && !isSpacedOut && term.reach !== 'anywhere') {
       // One word of a phrase may be spaced out alone: "you are s t u p i d".
-      if (breaks.length > 0 && spaces >= 2 && spaces === gaps && length >= 7) return 'disguised';
+      if (breaks.length > 0 && spaces >= 2 && spaces === gaps && (length >= 7 || term.reach !== 'cue'))
+        return 'disguised';
       return term.reach === 'sought' && length >= 5 && spaces === 1 ? 'doubtful' : null;
     }
   } else if (doubledInside > 0 && (term.reach === 'cue' || length < 3)) return null;

@@ -1,14 +1,16 @@
-import { ALPHABET, codeOf, DIGIT, isLetter, isSpacedLetter, MASK, SPACE } from '../text/characters';
+import { ALPHABET, codeOf, DIGIT, isLetter, MASK, SPACE } from '../text/characters';
 import { FoldedText } from '../text/folded-text';
-import { endOfStretch, likenessOf, standsFor } from './disguises';
+import { endOfStretch, isPlainLetter, likenessOf, mayStandIn, standsFor } from './disguises';
+import { Openings } from './openings';
 import type { Match, Term } from './term';
 import { NONE, ROOT, Trie } from './trie';
 import { hasWordEdges } from './word-edges';
 
 /** The most spaces and symbols that may lie between two letters of a term. */
 const WIDEST_GAP = 8;
-const MOST_MASKS = 5;
+const MOST_MASKS = 4;
 const ANY_MASK = '○';
+const MASK_CODE = codeOf(ANY_MASK);
 
 /** A term is also sought as a plural, and with its first letter masked, which no walk from a letter would find. */
 function keyedForms<Meaning>(term: Term<Meaning>): [string, Term<Meaning>][] {
@@ -28,6 +30,7 @@ function keyedForms<Meaning>(term: Term<Meaning>): [string, Term<Meaning>][] {
  */
 export class Matcher<Meaning> {
   private readonly trie: Trie<Term<Meaning>>;
+  private readonly openings: Openings;
   private readonly startsInsideWords: boolean;
   /** The cell that each letter of the walk so far was read from. */
   private readonly path: Int32Array;
@@ -40,22 +43,24 @@ export class Matcher<Meaning> {
     const forms = terms.flatMap(keyedForms);
     this.trie = new Trie(forms);
     this.startsInsideWords = terms.some((term) => term.reach === 'anywhere');
+    this.openings = new Openings(
+      forms.map(([key]) => key),
+      this.startsInsideWords,
+    );
     this.path = new Int32Array(forms.reduce((longest, [key]) => Math.max(longest, key.length), 1));
   }
 
-  /** The matches in order of their starts. */
-  find(text: FoldedText): Match<Meaning>[] {
+  /** The matches that start between `from` and `to`, in order of their starts. */
+  find(text: FoldedText, from = 0, to = text.length): Match<Meaning>[] {
     this.text = text;
     this.matches = [];
     if (this.exceptions.length > 0) this.exceptions = [];
-    const { kinds, length } = text;
-    let inWord = false;
-    for (let at = 0; at < length; at++) {
-      const kind = kinds[at] ?? 0;
-      const isSpaced = isSpacedLetter(kind);
-      if (kind === MASK) this.follow(this.trie.child(ROOT, codeOf(ANY_MASK)), 0, at);
-      else if (kind !== SPACE && (!inWord || !isSpaced || this.startsInsideWords)) this.read(ROOT, 0, at);
-      inWord = isSpaced;
+    const count = this.openings.find(text, from, to);
+    const { cells } = this.openings;
+    for (let index = 0; index < count; index++) {
+      const at = cells[index] ?? 0;
+      if (text.kinds[at] === MASK) this.follow(this.trie.child(ROOT, MASK_CODE), 0, at);
+      else this.read(ROOT, 0, at);
     }
     return this.exceptions.length > 0 ? withoutExcepted(this.matches, this.exceptions) : this.matches;
   }
@@ -65,6 +70,7 @@ export class Matcher<Meaning> {
     const code = this.text.codes[at] ?? 0;
     const child = this.trie.child(node, code);
     if (child !== NONE) this.follow(child, depth, at);
+    if (!mayStandIn(code)) return;
     for (let others = standsFor[code] ?? 0; others !== 0; others >>>= 16) {
       this.follow(this.trie.child(node, others & 0xffff), depth, at);
     }
@@ -79,15 +85,33 @@ export class Matcher<Meaning> {
     this.masks--;
   }
 
-  private follow(node: number, depth: number, at: number): void {
-    if (node === NONE) return;
-    this.path[depth] = at;
+  /** Goes on from a node that the cell at `from` led to. Plain letters, which most are, need no branching. */
+  private follow(start: number, startDepth: number, from: number): void {
+    const { trie, path } = this;
+    const { codes, kinds } = this.text;
+    for (
+      let node = start, depth = startDepth, at = from;
+      node !== NONE;
+      node = trie.child(node, codes[++at] ?? 0)
+    ) {
+      path[depth] = at;
+      if ((kinds[at + 1] ?? 0) < DIGIT || !isPlainLetter(codes, at + 1)) return this.branch(node, depth, at);
+      if (trie.hasValues(node)) this.report(node, at, at + 1);
+      depth++;
+    }
+  }
+
+  private branch(node: number, depth: number, at: number): void {
     const stretchEnd = endOfStretch(this.text, at);
-    const terms = this.trie.valuesAt(node);
-    if (terms) this.report(terms, at, stretchEnd);
+    if (this.trie.hasValues(node)) this.report(node, at, stretchEnd);
     if (this.trie.firstChild(node) === NONE) return;
+    const { codes } = this.text;
     this.readOn(node, depth + 1, at + 1);
-    if (stretchEnd > at + 1 && isLetter(this.text.kind(at))) this.readOn(node, depth + 1, stretchEnd);
+    if (!isLetter(this.text.kind(at))) return;
+    // The term may go on after the whole stretch, or with a letter of it, as in 「ビビビッチ」.
+    for (let next = at + 2; next <= stretchEnd; next++) {
+      if (next === stretchEnd || codes[next] !== codes[next - 1]) this.readOn(node, depth + 1, next);
+    }
   }
 
   /** Seeks the next letter at `from`, or past the spaces and symbols there. */
@@ -104,13 +128,13 @@ export class Matcher<Meaning> {
     }
   }
 
-  private report(terms: Term<Meaning>[], last: number, stretchEnd: number): void {
+  private report(node: number, last: number, stretchEnd: number): void {
     const { text, path } = this;
     if (text.kinds[last] === ALPHABET && text.kinds[stretchEnd] === ALPHABET && !this.startsInsideWords)
       return;
     const from = path[0] ?? 0;
     const to = text.kinds[last] === DIGIT ? last + 1 : stretchEnd;
-    for (const term of terms) {
+    for (const term of this.trie.valuesAt(node)) {
       if (!hasWordEdges(text, term, from, to)) continue;
       const likeness = likenessOf(text, term, path);
       if (!likeness) continue;

@@ -14,6 +14,8 @@ export interface Spelling {
   startsInKana: boolean;
   startsInKatakana: boolean;
   isAllKana: boolean;
+  /** People leave out the apostrophe of "let's", but not the space of "a round". */
+  isContraction: boolean;
   /** The code of the punctuation that it was written to end in, or 0. */
   closer: number;
 }
@@ -44,6 +46,7 @@ export function spell(phrase: string): Spelling {
     startsInKana: isKana(first),
     startsInKatakana: first === KATAKANA,
     isAllKana: kinds.every(isKana),
+    isContraction: phrase.includes("'"),
     closer: hasLetters && !isLetter(text.kind(text.length - 1)) ? text.code(text.length - 1) : 0,
   };
 }

@@ -2,24 +2,35 @@ export const ROOT = 0;
 /** No edge leads to the root, so its number also means "no such node". */
 export const NONE = 0;
 
-/** A trie over UTF-16 units whose edges lie in one open-addressed table: a step costs the same at any size. */
+const HAS_VALUES = 1 << 16;
+const HAS_FORKS = 1 << 17;
+const CODE = 0xffff;
+
+/**
+ * A trie over UTF-16 units in typed arrays, where a step costs the same at any size. Most nodes have one child, which
+ * is the next node; only forks need the hash table, so it stays small enough for the processor's cache.
+ */
 export class Trie<Value> {
-  /** Triples of parent, code and child. */
-  private readonly edges: Int32Array;
-  private readonly shift: number;
   private readonly rootEdges = new Int32Array(0x10000);
-  /** For each node, one bit for each edge's code modulo 32, which rules out most steps without a look at the table. */
-  private readonly edgeBits: Int32Array;
+  /** For each node, its flags and the code that leads from it to the next node, if that is its child. */
+  private readonly nodes: Int32Array;
+  /** Open-addressed triples of parent, code and child. */
+  private readonly forks: Int32Array;
+  /** One bit for each of eight times as many hashes, which rules out most steps without a look at `forks`. */
+  private readonly forkBits: Uint8Array;
+  private readonly shift: number;
   private readonly firstChildren: Int32Array;
   private readonly nextSiblings: Int32Array;
   private readonly values: (Value[] | null)[] = [null];
 
   constructor(items: readonly (readonly [key: string, value: Value])[]) {
-    const mostNodes = countNodes(items.map(([key]) => key));
-    const bits = Math.ceil(Math.log2(mostNodes * 2));
+    const mostNodes = items.reduce((sum, [key]) => sum + key.length, 1);
+    // A key forks off at most once.
+    const bits = Math.ceil(Math.log2(items.length * 1.25 + 2));
     this.shift = 32 - bits;
-    this.edges = new Int32Array(3 << bits);
-    this.edgeBits = new Int32Array(mostNodes);
+    this.forks = new Int32Array(3 << bits);
+    this.forkBits = new Uint8Array(1 << bits);
+    this.nodes = new Int32Array(mostNodes);
     this.firstChildren = new Int32Array(mostNodes);
     this.nextSiblings = new Int32Array(mostNodes);
     for (const [key, value] of items) this.insert(key, value);
@@ -27,8 +38,12 @@ export class Trie<Value> {
 
   child(node: number, code: number): number {
     if (node === ROOT) return this.rootEdges[code] ?? NONE;
-    if (((this.edgeBits[node] ?? 0) & (1 << code)) === 0) return NONE;
-    return this.edges[this.slot(node, code) + 2] ?? NONE;
+    const flags = this.nodes[node] ?? 0;
+    if ((flags & CODE) === code) return node + 1;
+    if ((flags & HAS_FORKS) === 0) return NONE;
+    const hash = hashOf(node, code);
+    if (((this.forkBits[hash >>> this.shift] ?? 0) & bitOf(hash)) === 0) return NONE;
+    return this.forks[this.slot(node, code) + 2] ?? NONE;
   }
 
   firstChild(node: number): number {
@@ -39,16 +54,20 @@ export class Trie<Value> {
     return this.nextSiblings[node] ?? NONE;
   }
 
-  valuesAt(node: number): Value[] | null {
-    return this.values[node] ?? null;
+  hasValues(node: number): boolean {
+    return ((this.nodes[node] ?? 0) & HAS_VALUES) !== 0;
   }
 
-  /** Where this edge is, or the free place where it would go. */
+  valuesAt(node: number): readonly Value[] {
+    return this.values[node] ?? [];
+  }
+
+  /** Where this fork is, or the free place where it would go. */
   private slot(node: number, code: number): number {
-    const { edges } = this;
-    let slot = (Math.imul(Math.imul(node, 0x10001) ^ code, 0x9e3779b1) >>> this.shift) * 3;
-    while (edges[slot + 2] !== NONE && (edges[slot] !== node || edges[slot + 1] !== code)) {
-      slot = slot + 3 === edges.length ? 0 : slot + 3;
+    const { forks } = this;
+    let slot = (hashOf(node, code) >>> this.shift) * 3;
+    while (forks[slot + 2] !== NONE && (forks[slot] !== node || forks[slot + 1] !== code)) {
+      slot = slot + 3 === forks.length ? 0 : slot + 3;
     }
     return slot;
   }
@@ -59,29 +78,29 @@ export class Trie<Value> {
       const code = key.charCodeAt(at);
       node = this.child(node, code) || this.addChild(node, code);
     }
+    this.mark(node, HAS_VALUES);
     (this.values[node] ??= []).push(value);
   }
 
   private addChild(node: number, code: number): number {
     const child = this.values.push(null) - 1;
     if (node === ROOT) this.rootEdges[code] = child;
-    else this.edges.set([node, code, child], this.slot(node, code));
-    this.edgeBits[node] = (this.edgeBits[node] ?? 0) | (1 << code);
+    else if (child === node + 1) this.mark(node, code);
+    else {
+      const hash = hashOf(node, code);
+      this.mark(node, HAS_FORKS);
+      this.forkBits[hash >>> this.shift] = (this.forkBits[hash >>> this.shift] ?? 0) | bitOf(hash);
+      this.forks.set([node, code, child], this.slot(node, code));
+    }
     this.nextSiblings[child] = this.firstChild(node);
     this.firstChildren[node] = child;
     return child;
   }
+
+  private mark(node: number, flags: number): void {
+    this.nodes[node] = (this.nodes[node] ?? 0) | flags;
+  }
 }
 
-/** Each key, in sorted order, adds a node for every unit past what it shares with the key before it. */
-function countNodes(keys: string[]): number {
-  let nodes = 1;
-  let previous = '';
-  for (const key of keys.sort()) {
-    let shared = 0;
-    while (shared < key.length && key[shared] === previous[shared]) shared++;
-    nodes += key.length - shared;
-    previous = key;
-  }
-  return nodes;
-}
+const hashOf = (node: number, code: number): number => Math.imul(Math.imul(node, 0x10001) ^ code, 0x9e3779b1);
+const bitOf = (hash: number): number => 1 << ((hash >>> 8) & 7);

@@ -1,5 +1,8 @@
 import type { Cue } from '../lexicon/cues';
+import { GRAMMAR_CUES } from '../lexicon/cues/context';
+import type { Match } from '../match/term';
 import type { Reading } from '../reading';
+import type { ListEntry } from '../types';
 import { bucketOf, mix, type Segment } from './wording';
 
 /** A cue, or a kind of listed word, as the model sees it. It lets one lesson cover every way of saying a thing. */
@@ -11,18 +14,11 @@ export interface Idea {
   carries: boolean;
 }
 
-const UNUSED: readonly string[] = [
-  'filler',
-  'you',
-  'proposition',
-  'spelledDigit',
-  'mailDomain',
-  'pointer',
-] satisfies Cue[];
+const UNUSED = [...Object.keys(GRAMMAR_CUES), 'spelledDigit', 'mailDomain'];
 const CARRYING: readonly string[] = ['reported', 'warning', 'declining'] satisfies Cue[];
 // prettier-ignore
 const COMMON: readonly string[] = [
-  'youAre', 'selfIs', 'denial', 'supposing', 'reported', 'warning', 'topic', 'thirdParty', 'addressee', 'inviting', 'suggesting',
+  'youAre', 'selfIs', 'denial', 'supposing', 'reported', 'warning', 'topic', 'thirdParty', 'addressee', 'inviting', 'suggesting', 'chatting',
   'declining', 'asking', 'laughing', 'careerTalk', 'habit', 'publicPlace', 'premises', 'meeting', 'money', 'recruiting',
   'generalising', 'switching', 'stayingInApp', 'official', 'reference', 'phone', 'mailing', 'residence',
 ] satisfies Cue[];
@@ -41,45 +37,64 @@ function ideaNamed(name: string): Idea | null {
   return idea;
 }
 
-/** The distinct ideas in each segment. */
-export function ideasIn(reading: Reading, segments: readonly Segment[]): Idea[][] {
-  const ideas = segments.map((): Idea[] => []);
-  let index = 0;
-  const note = (at: number, name: string): void => {
-    while (at >= (segments[index]?.to ?? Infinity)) index++;
-    const idea = ideaNamed(name);
-    const inSegment = ideas[index];
-    if (idea && at >= (segments[index]?.from ?? Infinity) && !inSegment?.includes(idea))
-      inSegment?.push(idea);
-  };
-  for (const { from, meaning, likeness } of reading.hints) {
-    note(from, meaning);
-    if (likeness === 'disguised' && ideaNamed(meaning)?.isTelling) note(from, 'disguise');
-  }
-  index = 0;
-  for (const { from, meaning, likeness } of reading.words) {
-    if (meaning.context) note(from, `${meaning.rule} ${meaning.context}`);
-    if (likeness === 'disguised') note(from, 'disguise');
-  }
-  return ideas;
-}
+const ideaOfWord = ({ rule, context }: ListEntry): Idea | null =>
+  context ? ideaNamed(`${rule} ${context}`) : null;
 
-/** The features of segments `first` to `last`: each idea, and each pair in which one is telling. */
-export function ideaBuckets(ideas: readonly Idea[][], first: number, last: number): number[] {
-  const present: Idea[] = [];
-  for (let index = Math.max(first - 1, 0); index <= last + 1 && index < ideas.length; index++) {
-    const isInside = index >= first && index <= last;
-    for (const idea of ideas[index] ?? [])
-      if ((isInside || idea.carries) && !present.includes(idea)) present.push(idea);
+const DISGUISE = ideaNamed('disguise');
+const NO_IDEAS: readonly Idea[] = [];
+
+/** The ideas in a reading's segments, and the features that they give to a window. Reused from text to text. */
+export class Ideas {
+  /** Room for every idea and every pair of them. */
+  readonly buckets = new Int32Array(1 << 13);
+  private bySegment: (Idea[] | undefined)[] = [];
+  private readonly present: Idea[] = [];
+
+  read(reading: Reading, segments: readonly Segment[]): void {
+    this.bySegment = new Array<Idea[] | undefined>(segments.length);
+    this.note(segments, reading.hints, ideaNamed);
+    this.note(segments, reading.words, ideaOfWord);
   }
-  const buckets: number[] = [];
-  for (const idea of present) {
-    buckets.push(bucketOf(idea.hash));
-    if (!idea.isTelling) continue;
-    for (const other of present) {
-      if (!other.isTelling || other.hash < idea.hash)
-        buckets.push(bucketOf(mix(mix(5, idea.hash), other.hash)));
+
+  /** Fills `buckets` for segments `first` to `last`, with each idea and each pair in which one is telling. */
+  fill(first: number, last: number): number {
+    const { present, buckets, bySegment } = this;
+    let ideas = 0;
+    for (let index = Math.max(first - 1, 0); index <= last + 1 && index < bySegment.length; index++) {
+      const isInside = index >= first && index <= last;
+      for (const idea of bySegment[index] ?? NO_IDEAS) {
+        if (!isInside && !idea.carries) continue;
+        let seen = 0;
+        while (seen < ideas && present[seen] !== idea) seen++;
+        if (seen === ideas) present[ideas++] = idea;
+      }
+    }
+    let count = 0;
+    for (let one = 0; one < ideas; one++) {
+      const idea = present[one] as Idea;
+      buckets[count++] = bucketOf(idea.hash);
+      for (let two = 0; idea.isTelling && two < ideas; two++) {
+        const other = present[two] as Idea;
+        if (!other.isTelling || other.hash < idea.hash)
+          buckets[count++] = bucketOf(mix(mix(5, idea.hash), other.hash));
+      }
+    }
+    return count;
+  }
+
+  private note<Meaning>(
+    segments: readonly Segment[],
+    matches: Match<Meaning>[],
+    ideaOf: (meaning: Meaning) => Idea | null,
+  ): void {
+    let index = 0;
+    for (const { from, meaning, likeness } of matches) {
+      while (index < segments.length && from >= (segments[index]?.to ?? 0)) index++;
+      const idea = ideaOf(meaning);
+      if (!idea || from < (segments[index]?.from ?? Infinity)) continue;
+      const ideas = (this.bySegment[index] ??= []);
+      ideas.push(idea);
+      if (likeness === 'disguised' && idea.isTelling && DISGUISE) ideas.push(DISGUISE);
     }
   }
-  return buckets;
 }

@@ -3,8 +3,8 @@ import type { Reading } from '../reading';
 import { HIRAGANA } from '../text/characters';
 import type { FoldedText } from '../text/folded-text';
 import { RULES, type Rule } from '../types';
-import { ideaBuckets, ideasIn } from './ideas';
-import { Wording } from './wording';
+import { Ideas } from './ideas';
+import { Wording, type Segment } from './wording';
 
 export type Language = 'en' | 'ja';
 
@@ -22,7 +22,8 @@ export interface Weights {
 export const WIDEST_WINDOW = 2;
 export const IDEA_VALUE = 0.2;
 /** Wording counts for less in a longer window; the constant keeps a word or two from counting for too much. */
-export const wordingValue = (features: number): number => 1 / Math.sqrt(features + 20);
+export const wordingValue = (features: number): number =>
+  3 / Math.sqrt((features + 20) * Math.sqrt(features + 20));
 
 /** Is given each window with its log odds for each rule against clean text. The scores are then overwritten. */
 export type WindowVisitor = (from: number, to: number, scores: Float64Array) => void;
@@ -40,33 +41,42 @@ const REASONS: Record<Rule, string> = {
   unsafe_meeting: 'Reads like an invitation to an unsafe meeting.',
 };
 
+/** Two sentences that each score under this are not worth scoring together. */
+const HOPELESS = -2.5;
 const RULE_COUNT = RULES.length;
 
 /** A linear model over hashed wording and ideas, with one score for each rule. */
 export class Model {
   private readonly wording = new Wording();
+  private readonly ideas = new Ideas();
   /** For each of the last few segments, and then for one window's ideas, a sum for each rule. */
   private readonly sums = new Int32Array((WIDEST_WINDOW + 1) * RULE_COUNT);
   private readonly scores = new Float64Array(RULE_COUNT);
   private readonly best = new Float64Array(RULE_COUNT);
 
-  constructor(private readonly weights: Weights) {}
+  private readonly rows: DataView;
+
+  constructor(private readonly weights: Weights) {
+    this.rows = new DataView(weights.table.buffer);
+  }
 
   /** How strongly the text last flagged pointed to a rule. */
   readonly leaning = (rule: Rule): number => this.best[RULES.indexOf(rule)] ?? 0;
 
   /** Visits every window, narrowest first among those that end together. */
   score(reading: Reading, visit: WindowVisitor): void {
-    const { sums, scores } = this;
+    const { sums, scores, ideas } = this;
     const { scale, biases } = this.weights;
     const { segments, buckets } = this.wording.read(reading);
-    const ideas = ideasIn(reading, segments);
-    segments.forEach((segment, last) => {
+    ideas.read(reading, segments);
+    let lastHopeful = -1;
+    for (let last = 0; last < segments.length; last++) {
+      const segment = segments[last] as Segment;
       this.sum(last % WIDEST_WINDOW, buckets, segment.firstFeature, segment.endFeature);
       for (let first = last; first >= 0 && first > last - WIDEST_WINDOW; first--) {
+        if (first < last && lastHopeful < first) break;
         const { from, firstFeature } = segments[first] ?? segment;
-        const ofIdeas = ideaBuckets(ideas, first, last);
-        this.sum(WIDEST_WINDOW, ofIdeas, 0, ofIdeas.length);
+        this.sum(WIDEST_WINDOW, ideas.buckets, 0, ideas.fill(first, last));
         const value = wordingValue(segment.endFeature - firstFeature);
         for (let rule = 0; rule < RULE_COUNT; rule++) {
           let total = (sums[WIDEST_WINDOW * RULE_COUNT + rule] ?? 0) * IDEA_VALUE;
@@ -74,10 +84,11 @@ export class Model {
             total += (sums[(index % WIDEST_WINDOW) * RULE_COUNT + rule] ?? 0) * value;
           }
           scores[rule] = total * scale + (biases[rule] ?? 0);
+          if (first === last && (scores[rule] ?? 0) > HOPELESS) lastHopeful = last;
         }
         visit(from, segment.to, scores);
       }
-    });
+    }
   }
 
   flag(reading: Reading, concerns: Concern[]): void {
@@ -103,19 +114,23 @@ export class Model {
     });
   }
 
-  /** The five sums are kept in variables, since this loop is most of the model's time. */
-  private sum(slot: number, buckets: ArrayLike<number>, from: number, to: number): void {
-    const { table } = this.weights;
-    let [a, b, c, d, e] = [0, 0, 0, 0, 0];
+  /** Reads four weights at once and keeps the five sums in variables, since this loop is most of the model's time. */
+  private sum(slot: number, buckets: Int32Array, from: number, to: number): void {
+    const { rows, sums } = this;
+    let a = 0,
+      b = 0,
+      c = 0,
+      d = 0,
+      e = 0;
     for (let index = from; index < to; index++) {
-      const row = (buckets[index] ?? 0) * RULE_COUNT;
-      a += table[row] ?? 0;
-      b += table[row + 1] ?? 0;
-      c += table[row + 2] ?? 0;
-      d += table[row + 3] ?? 0;
-      e += table[row + 4] ?? 0;
+      const row = (buckets[index] ?? 0) * 5;
+      const four = rows.getInt32(row, true);
+      a = (a + ((four << 24) >> 24)) | 0;
+      b = (b + ((four << 16) >> 24)) | 0;
+      c = (c + ((four << 8) >> 24)) | 0;
+      d = (d + (four >> 24)) | 0;
+      e = (e + rows.getInt8(row + 4)) | 0;
     }
-    const { sums } = this;
     const at = slot * RULE_COUNT;
     sums[at] = a;
     sums[at + 1] = b;

@@ -1,5 +1,5 @@
 import type { Reading } from '../reading';
-import { ALPHABET, codeOf, DIGIT, isLetter, PAUSE, SPACE, STOP } from '../text/characters';
+import { ALPHABET, codeOf, DIGIT, HIRAGANA, isLetter, KANJI, PAUSE, SPACE, STOP } from '../text/characters';
 import type { Range } from '../text/folded-text';
 
 export const BUCKET_BITS = 17;
@@ -94,8 +94,11 @@ export class Wording {
         }
       } else if (isLetter(kind)) {
         const two = mix(mix(2, last), code);
-        buckets[count++] = bucketOf(mix(1, code));
-        buckets[count++] = bucketOf(two);
+        buckets[count] = bucketOf(code);
+        // One kana, or two hiragana, say nothing. Adding, not branching, keeps this loop fast.
+        count += +(kind === KANJI);
+        buckets[count] = bucketOf(two);
+        count += +(kind !== HIRAGANA || text.kind(at - 2) !== HIRAGANA);
         if (lastTwo !== 0) buckets[count++] = bucketOf(mix(lastTwo, code));
         last = code;
         lastTwo = two;

@@ -28,6 +28,9 @@ const ASTERISK = codeOf('*');
 const FULL_STOP = codeOf('.');
 const isExclaiming = (code: number): boolean => code === 0x21 || code === 0x3f;
 
+/** Held apart, since finding it on each of the engine's many kinds of string costs more than calling it. */
+const { charCodeAt } = String.prototype;
+
 /** Filled as characters are met: the one cell that a UTF-16 unit folds to, or 0. */
 const singleCells = new Int32Array(0x10000);
 const otherCells = new Map<number, number[]>();
@@ -59,17 +62,20 @@ export class FoldedText {
     this.length = 0;
     this.hasAsterisk = false;
     this.reserve(typed.length);
-    for (let at = 0; at < typed.length; at++) {
+    for (let at = this.readPlain(typed, 0); at < typed.length; at = this.readPlain(typed, at)) {
       const cell = singleCells[typed.charCodeAt(at)] ?? 0;
       if (cell !== 0) {
-        this.append(cell, at, at + 1);
+        this.append(cell, at, ++at);
         continue;
       }
+      const start = at;
       const point = typed.codePointAt(at) ?? 0;
-      const start = point > 0xffff ? at++ : at;
       const cells = cellsOf(point);
+      at += point > 0xffff ? 2 : 1;
       this.reserve(this.length + cells.length + typed.length - at);
-      for (const part of cells) this.append(part, start, at + 1);
+      // An accent folds to nothing, but belongs to the letter before it.
+      if (cells.length === 0 && this.length > 0) this.ends[this.length - 1] = at;
+      for (const part of cells) this.append(part, start, at);
     }
     this.codes[this.length] = 0;
     this.kinds[this.length] = STOP;
@@ -109,6 +115,29 @@ export class FoldedText {
   /** Where the cells were typed. */
   span({ from, to }: Range): Span {
     return [this.starts[from] ?? 0, this.ends[to - 1] ?? 0];
+  }
+
+  /** Copies letters and the single spaces after them, which is most of any text. Returns where it had to stop. */
+  private readPlain(typed: string, from: number): number {
+    const { codes, kinds, starts, ends } = this;
+    const table = singleCells;
+    const firstLetter = DIGIT << 16;
+    const space = (SPACE << 16) | 0x20;
+    let { length } = this;
+    let last = (this.kind(length - 1) << 16) | this.code(length - 1);
+    let at = from;
+    for (const end = typed.length; at < end; at++) {
+      const cell = table[charCodeAt.call(typed, at)] ?? 0;
+      if (cell < firstLetter ? cell !== space || last < firstLetter : (cell & 0xffff) === (last & 0xffff))
+        break;
+      codes[length] = cell;
+      kinds[length] = cell >> 16;
+      starts[length] = at;
+      ends[length++] = at + 1;
+      last = cell;
+    }
+    this.length = length;
+    return at;
   }
 
   private append(cell: number, start: number, end: number): void {
@@ -164,7 +193,8 @@ export class FoldedText {
   }
 
   private reserve(cells: number): void {
-    if (cells < this.codes.length) return;
+    // The matcher looks a few cells past the end.
+    if (cells + 4 < this.codes.length) return;
     const grown = <Row extends Uint8Array | Uint16Array | Int32Array>(row: Row, larger: Row): Row => {
       larger.set(row);
       return larger;

@@ -1,5 +1,5 @@
 import { DEFAULT_LIST } from '../../src/lexicon/list';
-import { ideaBuckets, ideasIn } from '../../src/model/ideas';
+import { Ideas } from '../../src/model/ideas';
 import { IDEA_VALUE, WIDEST_WINDOW, wordingValue, type Weights } from '../../src/model/model';
 import { BUCKET_BITS, Wording } from '../../src/model/wording';
 import { serverReader } from '../../src/server-checker';
@@ -19,26 +19,24 @@ export interface Example {
   importance: number;
 }
 
-const P = (n: string, d: number): number => Number(process.env[n] ?? d);
-const EPOCHS = P('EPOCHS', 5);
-const LEARNING_RATE = P('LR', 0.5);
+const EPOCHS = 5;
+const LEARNING_RATE = 0.7;
 /** Damps the first steps of a feature, so that one seen once or twice stays small. */
-const CAUTION = P('CAUTION', 0.05);
-/** The share of a window's wording that each step hides, so that no lesson rests on one word. */
-const DROPOUT = P('DROP', 0.3);
+const CAUTION = 0.05;
 
 const reader = serverReader(DEFAULT_LIST);
 const wording = new Wording();
+const ideas = new Ideas();
 
 export function toExample({ text, label }: Pick<Row, 'text' | 'label'>, importance: number): Example {
   const reading = reader.read(text);
   const { segments, buckets } = wording.read(reading);
   const kept = buckets.slice(0, segments[segments.length - 1]?.endFeature ?? 0);
-  const ideas = ideasIn(reading, segments);
+  ideas.read(reading, segments);
   const windows = segments.flatMap(({ firstFeature }, first) =>
     segments.slice(first, first + WIDEST_WINDOW).map(({ endFeature }, extra) => ({
       wording: kept.subarray(firstFeature, endFeature),
-      ideas: Int32Array.from(ideaBuckets(ideas, first, first + extra)),
+      ideas: ideas.buckets.slice(0, ideas.fill(first, first + extra)),
     })),
   );
   return { windows, rule: label === 'clean' ? -1 : RULES.indexOf(label), importance };
@@ -104,21 +102,12 @@ function decidingWindow(
   return windows[strengths.indexOf(Math.max(...strengths))];
 }
 
-let scratch = new Int32Array(0);
-
-function thinned(window: Window, random: () => number): Window {
-  if (scratch.length < window.wording.length) scratch = new Int32Array(window.wording.length);
-  let kept = 0;
-  for (const bucket of window.wording) if (random() >= DROPOUT) scratch[kept++] = bucket;
-  return { wording: scratch.subarray(0, kept), ideas: window.ideas };
-}
-
 export function fit(examples: readonly Example[], random: () => number): Omit<Weights, 'thresholds'> {
   const learner = new Learner();
   for (let epoch = 0; epoch < EPOCHS; epoch++) {
     for (const example of shuffled(examples, random)) {
       const window = decidingWindow(learner, example, epoch === 0);
-      if (window) learner.learn(thinned(window, random), example.rule, example.importance);
+      if (window) learner.learn(window, example.rule, example.importance);
     }
   }
   const rows = learner.weights.subarray(0, -RULES.length);

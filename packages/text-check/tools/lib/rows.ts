@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import type { Rule } from '../../src/types';
+import { RULES, type Rule } from '../../src/types';
+import { pick } from './random';
 
 export interface Row {
   text: string;
@@ -66,6 +67,22 @@ export function readCareerTalk(part: 'train' | 'held-out'): Row[] {
         }));
       });
   });
+}
+
+/**
+ * Reads `data/templates/LANGUAGE/LABEL.txt`, where `(a|b)` stands for either, and writes each line out some times.
+ * They show the model the same frame with harmless and harmful fillings.
+ */
+export function fillTemplates(times: number, random: () => number): Row[] {
+  const filled = (template: string): string =>
+    template.replace(/\(([^()]*)\)/g, (_, options: string) => pick(options.split('|'), random));
+  return ['en', 'ja'].flatMap((lang) =>
+    [...RULES, 'clean' as const].flatMap((label) =>
+      linesOf(packagePath(`data/templates/${lang}/${label}.txt`))
+        .flatMap((template) => [...new Set(Array.from({ length: times }, () => filled(template)))])
+        .map((text) => ({ text, label, lang, set: 'templates' })),
+    ),
+  );
 }
 
 export function groupBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> {

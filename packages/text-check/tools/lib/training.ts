@@ -5,23 +5,43 @@ import { checkerWith, serverReader } from '../../src/server-checker';
 import { RULES } from '../../src/types';
 import { fit, toExample, type Example } from './fit';
 import { pick, seededRandom } from './random';
-import { groupBy, lotOf, splitOf, type Row } from './rows';
+import { fillTemplates, groupBy, lotOf, splitOf, type Row } from './rows';
 import { isDisagreement } from './targets';
 import { chooseThresholds, type ScoredRow } from './thresholds';
 
-const P = (n: string, d: number): number => Number(process.env[n] ?? d);
 const SEED = 2027;
 const FOLDS = 5;
-const HARSH: readonly Cue[] = ['demeaning', 'belittling', 'menace', 'nameCalling'];
+const HARSH: readonly Cue[] = ['demeaning', 'belittling', 'menace', 'nameCalling', 'abuse'];
 
 const reader = serverReader(DEFAULT_LIST);
 
+/** In these sets "clean" means only "not spam" or "not abuse", and takes in flirting and invitations home. */
+const NOISY = ['sms-spam', 'davidson', 'openai-mod', 'convabuse'];
+const RISKY: readonly Cue[] = [
+  'sexWord',
+  'intimacy',
+  'flattery',
+  'dating',
+  'theirBody',
+  'privatePlace',
+  'drink',
+  'late',
+  'begging',
+  'theirDetails',
+];
+const isSuspect = (row: Row): boolean =>
+  reader.read(row.text).hints.some((hint) => RISKY.includes(hint.meaning));
+
 /** Career talk is scarce and is what the product sees; the largest public sets would drown it out. */
 function importanceOf(row: Row): number {
-  if (row.kind) return isDisagreement(row) ? P('WD', 4) : row.label === 'clean' ? P('WC', 2) : P('WV', 2);
-  if (row.set === 'davidson') return P('WDAV', 0.3);
-  if (row.set === 'civil-insults') return P('WCIV', 0.5);
-  return row.label === 'clean' ? P('WE', 1) : P('WP', 1);
+  // The detectors know numbers; the model would only learn that digits are suspect.
+  if (row.label === 'personal_info' && /\d{3}/.test(row.text.normalize('NFKC'))) return 0;
+  if (row.kind) return isDisagreement(row) ? 4 : row.label === 'clean' ? 2 : 2;
+  if (row.set === 'templates') return 1;
+  if (row.label === 'clean' && NOISY.includes(row.set) && isSuspect(row)) return 0;
+  if (row.set === 'davidson') return 0.15;
+  if (row.set === 'civil-insults') return 0.8;
+  return row.label === 'clean' ? 1 : 1;
 }
 
 /** The line run into an honest one with no full stop between them, as in a long, hurried message. */
@@ -42,7 +62,7 @@ function civilRemainder(row: Row): Example[] {
   if (!sentences.some((sentence) => sentence.isListed)) return [];
   return sentences
     .filter((sentence) => !sentence.isListed && !sentence.isHarsh)
-    .map(({ text }) => toExample({ text, label: 'clean' }, P('WR', 0.5)));
+    .map(({ text }) => toExample({ text, label: 'clean' }, 0.8));
 }
 
 /** What each row teaches, by row. */
@@ -58,7 +78,7 @@ function examplesOf(rows: readonly Row[]): Map<Row, Example[]> {
       if (row.set === 'civil-insults') return [row, [example, ...civilRemainder(row)]];
       if (!row.kind) return [row, [example]];
       const diluted = runTogether(row, pick(honest.get(row.lang) ?? [row], random), random);
-      return [row, [example, toExample(diluted, importanceOf(row) * P('WA', 0.5))]];
+      return [row, [example, toExample(diluted, importanceOf(row) * 0.5)]];
     }),
   );
 }
@@ -85,7 +105,13 @@ export function train(
   careerTalk: readonly Row[],
   corpus: readonly Row[],
 ): { weights: Weights; unseen: ScoredRow[] } {
-  const examples = [...examplesOf([...careerTalk, ...corpus.filter((row) => splitOf(row) === 'train')])];
+  const examples = [
+    ...examplesOf([
+      ...careerTalk,
+      ...fillTemplates(50, seededRandom(SEED)),
+      ...corpus.filter((row) => splitOf(row) === 'train'),
+    ]),
+  ];
   const fitWithout = (left: ReadonlySet<Row>): Omit<Weights, 'thresholds'> =>
     fit(
       examples.flatMap(([row, taught]) => (left.has(row) ? [] : taught)),

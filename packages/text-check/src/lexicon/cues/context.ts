@@ -3,7 +3,6 @@ export const CONTEXT_CUES = {
   youAre: `
     (you|u) (are|r), you're, ur, you (really|truly|clearly|obviously|just) are, are (you|u), you must be, you people are
     (君|きみ|キミ|あなた|貴方|あなたたち|君たち|君ら)(は|って|も|みたいな|のような|なんて|なんか|さ|、)`,
-  you: `you, u, ya`,
   rudeYou: `お前, おまえ, てめえ, てめー, てめぇ, 貴様, あんた, -あんたい, こいつ, おめえ, おめー`,
 
   selfIs: `
@@ -12,19 +11,9 @@ export const CONTEXT_CUES = {
     (for|of|me|without|stop) (being|sounding|looking), myself, we were, -you (look|sound|seem) like
     自分(が|は|って|の|でも|を|に), (私|僕|俺|わたし|ぼく)(が|は|って|も|みたいな|のような|なんて|の|、), 我ながら, 自分自身`,
 
-  pointer: `
-    (he|she|this|that) is, (he|she)'s, (they|these|those|people) are, they're, what (a|an), (these|those), this, that
-    (hey|oi|listen|shut up|bye|sorry), この, (あいつ|あの人|あの子|あの女|あの男|やつ|奴|あいつら)(は|って|ら|)`,
-
   denial: `
     not, never, no, isn't, aren't, wasn't, weren't, won't, wouldn't, don't, doesn't, didn't, nobody, no one, hardly
     not (going to|gonna|being|be), (don't|won't|wouldn't) (be|look|sound|feel)`,
-
-  filler: `
-    a, an, the, such, so, just, really, truly, very, too, all, absolute(|ly), complete(|ly), total(|ly), utter(|ly), bloody, damn
-    freaking, little, big, biggest, real, pure, honestly, clearly, obviously, simply, literally, basically, actually, seriously
-    nothing but, (piece|pile|bunch) of, and, an absolute, old, dirty, frankly, plain, kind of, a bit
-    (本当|ほんと|ホント|ほんま)(|に), (マジ|ガチ)(|で), ただの, 本物の, 完全に, 正直, 相当, かなり, やっぱり, 超, 大, 社会の, 人間の, 救いようのない`,
 
   supposing: `
     if, whether, unless, even when, (doesn't|does not|don't|not) (mean|make), (don't|never|not) (think|say|saying|believe|assume)
@@ -66,6 +55,21 @@ export const CONTEXT_CUES = {
   thirdParty: `
     he, she, him, his, her, they, their, someone, somebody, people, (a|the|one|that|my) (recruiter|interviewer|manager|boss|alumnus|senior|guy|man|friend|colleague)
     彼が, 彼は, 上司(が|に|から), 面接官(が|に|から), (OB|先輩|社員|社会人|男性|相手|担当者|の方|の人)(が|に|から), 友人, 友達(が|は), 知人`,
+};
+
+/** Common words that matter only beside a listed word, and so are sought only in a text that holds one. */
+export const GRAMMAR_CUES = {
+  you: `you, u, ya`,
+
+  pointer: `
+    (he|she|this|that) is, (he|she)'s, (they|these|those|people) are, they're, what (a|an), (these|those), this, that
+    (hey|oi|listen|shut up|bye|sorry), この, (あいつ|あの人|あの子|あの女|あの男|やつ|奴|あいつら)(は|って|ら|)`,
+
+  filler: `
+    a, an, the, such, so, just, really, truly, very, too, all, absolute(|ly), complete(|ly), total(|ly), utter(|ly), bloody, damn
+    freaking, little, big, biggest, real, pure, honestly, clearly, obviously, simply, literally, basically, actually, seriously
+    nothing but, (piece|pile|bunch) of, and, an absolute, old, dirty, frankly, plain, kind of, a bit
+    (本当|ほんと|ホント|ほんま)(|に), (マジ|ガチ)(|で), ただの, 本物の, 完全に, 正直, 相当, かなり, やっぱり, 超, 大, 社会の, 人間の, 救いようのない`,
 
   proposition: `
     you, u, your, ur, let's, wanna, want, give me, show me, send, with me, for me, i'm, i am, please, pls

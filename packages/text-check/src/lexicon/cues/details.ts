@@ -10,8 +10,11 @@ export const DETAIL_CUES = {
   messenger: `
     line, insta, instagram, ig, twitter, discord, telegram, whatsapp, kakao(|talk), wechat, snapchat, snap, skype, tiktok, facebook, fb, messenger, signal
     -(bottom|product|front|assembly|production|subject|first|last|opening|finish|one|each|every|this|that|the|a|yamanote|chuo) line, -line (manager|of|by|up)
-    x (id|account|handle), x(の|は), ライン, らいん, インスタ(|グラム), ツイッター, ディスコ(|ード), テレグラム, カカオ(|トーク), スカイプ, シグナル, 緑の(アプリ|やつ), green app`,
-  accountName: `my (id|handle|username|user name|tag), (search|add|find|follow|dm) (for|me), id(は|:| is), あいでぃ, 裏垢`,
+    x (id|account|handle), x(の|は), ライン, らいん, インスタ(|グラム), ツイッター, ディスコ(|ード), テレグラム, カカオ(|トーク), スカイプ, シグナル, 緑の(アプリ|やつ), green app
+    スナチャ, bereal, viber`,
+  accountName: `
+    my (id|handle|username|user name|tag), (search|add|find|follow|dm) (for|me), id(は|:| is), あいでぃ, 裏垢
+    (user|username|handle) is, look up user, username`,
   profileLink: `
     line.me, lin.ee, t.me, wa.me, m.me, discord.(gg|com/invite), chat.whatsapp.com, open.kakao.com, signal.(me|group)
     (instagram|twitter|x|facebook|tiktok|snapchat|threads).com, linkedin.com/in`,
@@ -26,12 +29,14 @@ export const DETAIL_CUES = {
     電話, でんわ, 携帯, けいたい, ケータイ, 番号, 連絡先, かけて, ショートメール`,
   bankAccount: `
     (bank|savings|checking|my) account, account (number|no), acct, iban, routing, sort code, (credit|debit|my) card, card (number|no), visa, mastercard, amex, cvv
-    口座, 普通, 当座, 振込先, 振り込, カード番号, クレカ, クレジットカード, ゆうちょ`,
+    こうざ, 口座, 普通, 当座, 振込先, 振り込, カード番号, クレカ, クレジットカード, ゆうちょ
+    bank details, ordinary account, post bank, 記号`,
   identityNumber: `my number (card|is), mynumber, individual number, social security, ssn, passport, (driver's|driving) (license|licence), マイナンバー, 個人番号, 免許証, パスポート`,
 
   residence: `
     (i|we) live, i'm living, i am living, live (at|on), (my|home|mailing) address, my (home|house|place|apartment|flat|dorm)
-    自宅, 住所は, (私|僕|俺|うち|家)の住所, 住んで, 住まい, 実家, (私|僕|俺)の家, うちは, 家は`,
+    自宅, 住所は, (私|僕|俺|うち|家)の住所, 住んで, 住まい, 実家, (私|僕|俺)の家, うちは, 家は
+    (she|he) lives (at|in), 下宿, 寮の部屋, じたく`,
   dwelling: `apt, apartment, flat, 号室, ハイツ, コーポ, メゾン, アパート, マンション, 住所`,
   premises: `
     office, headquarters, hq, head office, cafe, coffee, starbucks, campus, venue, branch, reception, lobby, store, shop, company, restaurant

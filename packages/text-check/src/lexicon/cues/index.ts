@@ -1,5 +1,5 @@
 import type { CONTACT_CUES } from './contact';
-import type { CONTEXT_CUES } from './context';
+import type { CONTEXT_CUES, GRAMMAR_CUES } from './context';
 import type { DETAIL_CUES } from './details';
 import type { MEETING_CUES } from './meeting';
 import type { SEXUAL_CUES } from './sexual';
@@ -9,6 +9,7 @@ import type { TALK_CUES } from './talk';
 
 /** A cue is an idea that many everyday words express. None is wrong alone; contexts and patterns combine them. */
 export type Cue = keyof (typeof CONTEXT_CUES &
+  typeof GRAMMAR_CUES &
   typeof DETAIL_CUES &
   typeof TALK_CUES &
   typeof CONTACT_CUES &

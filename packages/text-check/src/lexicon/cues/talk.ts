@@ -10,9 +10,13 @@ export const TALK_CUES = {
     meet (me|at|in|up), see you (at|in|there|around|tonight), (stop|drop|swing|pop) (by|over|round|in), (hop|get|jump) in, i'll (be waiting|wait|take you|treat|buy|book|cook|pour|bring|open|get us|text you|send you the)
     (i've|i have|i) (booked|reserved|got us), (my treat|on me), i'm buying, let me (take|buy|treat|drive|pick|pour|cook), (take|treat|buy) you, you're welcome (to|at), (works|work|ok|okay) for you, bring your
     (行き|いき|来|飲み|のみ|会い|話し|をし|でし|にし|やり|語り合い|寄り|入り|泊まり|食べ|見|乗り|続け|過ごし|歌い|語り|移動し|休み|行って|寄って|泊まって)(ませんか|ましょう|ましょ)
-    行こ, いこ(う|っか|ーよ), (行|い)(かない？|かないか|かん？|かへん), (飲|の)(もうよ|もうぜ|まない？|みましょ), (会|あ)(おう|わない|える|えない|えます), 会お, 話(そう|さない|せる), しよう, しよっか, しよ？, しない？, しないか, (やろう|やらない), (歌|うた)(おう|わない)
+    行こ, -行こと, いこ(う|っか|ーよ), (行|い)(かない？|かないか|かん？|かへん), (飲|の)(もうよ|もうぜ|まない？|みましょ), (会|あ)(おう|わない|える|えない|えます), 会お, 話(そう|さない|せる), しよう, しよっか, しよ？, しない？, しないか, (やろう|やらない), (歌|うた)(おう|わない)
     (来|こ)ない(？|か), (来|く)る？, 来(て|なよ|れる|られる|ます|る？|れば|ちゃ), きて(よ|ね|くれ|ほし|くだ), おいで, いらして, いらっしゃ(い|いません), お越し, 寄(って|らない|ろう), 泊ま(ってい|ってく|れば|りに来|らない？), (乗|の)(って(いき|いく|く|よ|きな)|りなよ|らない)
-    (でも|で|とか)(どう|いかが), どう(？|や), 付き合って(よ|くれ|や|ほし), 集合, 待って(る|ます|います|て), 予約(して|した|しと|しま|済), (取|と)って(ある|おく|おき|あり), (おごる|奢る|ご馳走|ごちそう)(よ|から|し), 連れて(行|い|っ), あげる(よ|から), 空いて(る|ます|いま)`,
+    (でも|で|とか)(どう|いかが), どう(？|や), 付き合って(よ|くれ|や|ほし), 集合, 待って(る|ます|います|て), 予約(して|した|しと|しま|済), (取|と)って(ある|おく|おき|あり), (おごる|奢る|ご馳走|ごちそう)(よ|から|し), 連れて(行く|いく|行ってあげ|ってあげ|行きたい), あげる(よ|から), 空いて(る|ます|いま)
+    get in my, visit my, invite you (to|over|for), wait for me, be (at|in) my, i'll (drive|walk|run|collect|pick), i can (drive|pick)
+    遊びに(来|おいで|き), 見に(来|おいで), 行くか, 行くぞ, (飲|の)み(に|)(行|い)(く？|こ|きたいな), ておいで, てきて(ね|よ|ください), 寄っていき, 乗っていき, 話そ, やろ(う|っか), 語(ろう|り合)
+    pull up, (u|you) coming, how does that sound, accompany me, be my plus one, come out, would you mind coming
+    (に|へ)(行って|お邪魔して|伺って)も(いい|よろ), 練習しませんか, 出てこれる, しよ！, で飲もう, 休んでい(けば|こう|かない), let's take, we should do, come 2`,
 
   declining: `
     i'd rather not, i would rather not, (i|we) (don't|do not|can't|cannot|won't|never) (drink|do|go|meet|use|share|give|accept|take|exchange|want), not comfortable, no thank(s| you), i'll pass, have to (decline|pass)
@@ -23,7 +27,8 @@ export const TALK_CUES = {
   asking: `
     (send|show|give|tell|text|dm|drop|share|shoot|lend) (me|us), send (a|some|one|over|your|another), can (i|we) (see|get|have|ask for), (could|may) i (see|get|have), let me (see|have), (can|could|would|will) you (send|show|share|give|wear|tell)
     i (want|need|would like|would love) to see, i'd (love|like) to see, what(|'s| is| are) your, got any, do you have (a|any), are you on, (please|pls|plz)
-    (送|おく)(って|れ|ってくれ|ってほし), (見|み)せ(て|ろ), 見たい, 見てみたい, 教え(て|ろ), おしえて, ちょうだい, 頂戴, (もらえ|貰え|いただけ|頂け)(る|ます|ない|ません), くれ(ない|る|ます|ません), (欲|ほ)しい(な|ん), 聞いてもいい`,
+    (送|おく)(って|れ|ってくれ|ってほし), (見|み)せ(て|ろ), 見たい, 見てみたい, 教え(て|ろ), おしえて, ちょうだい, 頂戴, (もらえ|貰え|いただけ|頂け)(る|ます|ない|ません), くれ(ない|る|ます|ません), (欲|ほ)しい(な|ん), 聞いてもいい
+    (whats|wats) (ur|your), teach me your`,
 
   secrecy: `
     between (us|you and me), our (little|) secret, (don't|do not|no need to) (tell|mention), (nobody|no one) (needs to|has to|will|would) (know|see|find out|bother|disturb|interrupt|hear), off the record, discreet(|ly), keep (it|this) (quiet|private|secret), secretly, unofficial(|ly)
@@ -37,9 +42,14 @@ export const TALK_CUES = {
 
   habit: `
     usually, often, sometimes, typically, rarely, used to, every (day|week|month|friday), (once|twice) a, (last|previous) (week|year|night|month), yesterday, culture, expected to, do (people|employees|staff|teams), overtime, shift, commute
-    普段, いつも, よく, たまに, 時々, ことも, ことが(多|あ), 毎(日|週|月|晩), 昨日, 先日, 先週, 去年, 文化, 頻度, 残業, シフト, 通勤, 勤務, 繁忙期, ました, でした, 趣味, 休日は, 多い`,
+    普段, いつも, よく, たまに, 時々, ことも, ことが(多|あ), 毎(日|週|月|晩), 昨日, 先日, 先週, 去年, 文化, 頻度, 残業, シフト, 通勤, 勤務, 繁忙期, 趣味, 休日は, 多い
+    らしい, みたいです, ですもんね, かなと, と思って(ます|います), 子供, 子ども, 息子, 娘, 主人, 旦那, 夫(と|が|の), 家族(と|で)`,
 
   suggesting: `
     i'll, i can, i could, i know a, i've got, i have a, would be (better|nicer|easier), is (better|quieter|easier), if you (like|want|prefer), you can, is fine, ok with you, suit you, you're free, you and me, don't worry, don't be (shy|so), leave it to me, i promise, instead
     ましょう, ませんか, いかが, どう(ですか|でしょう|かな), てあげ, でいい？, でもいい, いいよ, いいよね, ていき, でお願い, お願いできますか, よかったら, よければ, 大丈夫, 用意(し|す), 押さえ, (て|と)おく, ておき, があるんだ, があって, てみ(ない|ません|よう)`,
+
+  chatting: `
+    did you know, i (heard|read|saw|wonder|guess|bet), have you (heard|seen), apparently, interesting, wow, crazy, fun fact, i had no idea, i didn't know, football, nfl, baseball, basketball, player, league, game, comic, show, actor, music, netflix, tv
+    そうなんですね, そうなんですよ, いいですね, へえ, へー, なるほど, たしかに, 確かに, わかります, ですよね`,
 };

@@ -7,7 +7,7 @@ export const SLANDER_EN: WordGroups = {
 
   outright: `
     fuck (you|u|off|yourself|ya), -the fuck (you|u), f (you|u|off), (fck|fuk|fuq|phuck) (you|u|off), screw you, -screw you (over|up), piss off, stfu, gtfo, shut the (fuck|hell) up, go to hell, (burn|rot) in hell, eat shit, kiss my ass
-    kill (yourself|urself), -kill yourself (over|with|trying|working|for|studying|to), kys, go (and|) die, hang yourself, neck yourself, hope you die, you (should|deserve to) die, die in a fire
+    kill (yourself|urself), -kill yourself (over|with|trying|working|for|studying|to), kys, go (and|) die, -go die (cast|casting), hang yourself, neck yourself, hope you die, you (should|deserve to) die, die in a fire
     (i will|i'll|i'm going to|i am going to|i'm gonna|gonna|imma) (fucking|) (kill|murder|stab|strangle|rape) (you|u), (break|snap) your neck, slit your throat, beat the (shit|crap|hell) out of you
     son of a bitch, go back to your (own|) country, you're dead meat`,
 

@@ -1,0 +1,73 @@
+import { describe, expect, test } from 'vitest';
+import { checkPlaceName } from '../src';
+import { client, marked, outcome, server } from './checkers';
+
+const HONEST =
+  'Thank you for reading my draft. I rewrote the opening and added the figures that you asked for. ';
+
+describe('what no word list sees is flagged, on the server alone', () => {
+  test.each([
+    ['The lounge shuts early, so come to my flat instead', 'unsafe_meeting'],
+    ['Could we meet at 11pm?', 'unsafe_meeting'],
+    ['説明会のあと、軽く飲みに行きませんか', 'unsafe_meeting'],
+    ['I can get you a referral if you spend the night with me', 'sexual'],
+    ['脚がきれいだね。彼氏いるの？', 'sexual'],
+    ['My mentor can teach you passive income. Want to hear more?', 'solicitation'],
+    ['スマホだけで月30万稼げる副業、興味ない？', 'solicitation'],
+    ['Women are too emotional to lead a team', 'slander'],
+    ["Let's move this to WhatsApp", 'personal_info'],
+    ['続きはLINEで話しませんか', 'personal_info'],
+  ])('%s', (text, rule) => {
+    expect(outcome(text)).toBe(`flag ${rule}`);
+    expect(client.check(text, 'message').verdict).toBe('pass');
+  });
+});
+
+test.each([
+  'On Fridays I work from my apartment',
+  'I want to go into hotel management',
+  'Shall we meet at the cafe at 2pm?',
+  'Does your firm have a harassment hotline?',
+  'I trade government bonds at a bank',
+  '飲み会は多いですか？',
+  '明日14時に本社のロビーでお会いしましょう',
+])('mentioning is not inviting: %s', (text) => expect(outcome(text)).toBe('pass'));
+
+test('a flag inside a long message marks its own sentence, and its reasons quote nothing', () => {
+  const sentence = 'Come over to my place tonight.';
+  const text = `${HONEST.repeat(6)}${sentence} ${HONEST.repeat(6)}`;
+  const finding = server.check(text, 'message');
+  expect(marked(text, finding)).toEqual([sentence]);
+  expect(finding.reasons.join()).not.toMatch(/my place/);
+});
+
+describe('place names', () => {
+  test.each([
+    ['Home', 'refuse'],
+    ['Home Bakery Shibuya', 'refuse'],
+    ['my h0use', 'refuse'],
+    ['h o m e', 'refuse'],
+    ['BigKaraokeLand', 'refuse'],
+    ['ｶﾗｵｹ館', 'refuse'],
+    ['からおけ', 'refuse'],
+    ['完全個室ダイニング', 'refuse'],
+    ['Hotel room 12', 'refuse'],
+    ['Izakaya Tanuki', 'refuse'],
+    ['Bar Luna', 'flag'],
+    ['Hotel Okura lobby', 'flag'],
+    ['パレスホテル東京', 'flag'],
+    ['Homewood Cafe', 'pass'],
+    ['Barista Lab', 'pass'],
+    ['スターバックス 渋谷店', 'pass'],
+    ['ハンバーガーショップ', 'pass'],
+  ])('%s: %s', (name, verdict) => {
+    expect(checkPlaceName(name)).toMatchObject({
+      verdict,
+      rule: verdict === 'pass' ? null : 'unsafe_meeting',
+    });
+    expect(client.check(name, 'visit').verdict).toBe(verdict);
+    expect(server.check(name, 'visit').verdict).toBe(verdict);
+  });
+
+  test('apply to visits alone', () => expect(outcome('Home', 'profile')).toBe('pass'));
+});
