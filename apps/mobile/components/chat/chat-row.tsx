@@ -24,9 +24,14 @@ export function DayMark({ instant }: { instant: string }): ReactElement {
 }
 
 function ServiceLine({ text }: { text: string }): ReactElement {
-  const { ink, fill } = usePalette().tones.neutral;
+  const { card, line } = usePalette();
   return (
-    <Text variant="caption" color={ink} center style={[styles.service, { backgroundColor: fill }]}>
+    <Text
+      variant="caption"
+      ink="quiet"
+      center
+      style={[styles.service, { backgroundColor: card, borderColor: line }]}
+    >
       {text}
     </Text>
   );
@@ -115,6 +120,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radius.group,
+    borderWidth: 1,
     overflow: 'hidden',
   },
   failure: { justifyContent: 'flex-end' },

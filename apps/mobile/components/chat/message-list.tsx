@@ -1,12 +1,12 @@
 import { WITHDRAWN_USER, type Message, type Thread } from '@alumni/contract';
 import { space } from '@alumni/palette';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 import { Callout, FailureLine, IconButton, NotLoaded } from '@/components/ui';
 import { useTalkClient, useTalks } from '@/hooks/talks/use-talks';
 import { useVisitClock } from '@/hooks/talks/use-visit-clock';
 import { useAccount } from '@/hooks/use-account';
-import { usePalette } from '@/hooks/use-palette';
+import { paletteStyles, usePalette } from '@/hooks/use-palette';
 import { chatRows, type ChatRow } from '@/lib/talks/chat-rows';
 import { DayMark, MessageRow, OutgoingRow } from './chat-row';
 
@@ -44,6 +44,7 @@ interface Props {
 /** Drawn upside down, so that it opens at the newest message and history is added out of sight. */
 export function MessageList({ thread, onOptions }: Props): ReactElement {
   const client = useTalkClient();
+  const styles = useStyles();
   const userId = useAccount().id;
   const clock = useVisitClock();
   const log = useTalks((state) => state.logs[thread.id]);
@@ -76,7 +77,7 @@ export function MessageList({ thread, onOptions }: Props): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.frame}>
       <FlatList
         ref={list}
         inverted
@@ -108,11 +109,12 @@ export function MessageList({ thread, onOptions }: Props): ReactElement {
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = paletteStyles((colors) => ({
+  frame: { flex: 1, borderTopWidth: 1, borderTopColor: colors.line },
   content: {
     flexGrow: 1,
     justifyContent: 'flex-end',
@@ -121,4 +123,4 @@ const styles = StyleSheet.create({
   },
   row: { paddingVertical: space.xs },
   jump: { position: 'absolute', right: space.gutter, bottom: space.md },
-});
+}));

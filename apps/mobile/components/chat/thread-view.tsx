@@ -1,6 +1,6 @@
 import { WITHDRAWN_USER, type Message, type Person, type Thread } from '@alumni/contract';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { openReport } from '@/components/safety/report-sheet';
 import { affiliationOf } from '@/components/talks/person-line';
 import { Avatar, BackHeader, IconButton, MenuSheet, Screen, type MenuItem } from '@/components/ui';
@@ -44,6 +44,10 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
   const menuFor = useMenus(thread);
   const [menuOpen, setMenuOpen] = useState(false);
   const [chosen, choose] = useState<Message | null>(null);
+  const openMenu = useCallback((message: Message | null) => {
+    choose(message);
+    setMenuOpen(true);
+  }, []);
   useMarkRead(thread.id);
 
   const header = (
@@ -53,9 +57,7 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
       subtitle={online && !ready ? 'Connecting…' : other ? affiliationOf(other) : undefined}
       leading={<Avatar name={other?.name ?? null} />}
       actions={
-        other && (
-          <IconButton icon="ellipsis-vertical" label="Talk options" onPress={() => setMenuOpen(true)} />
-        )
+        other && <IconButton icon="ellipsis-vertical" label="Talk options" onPress={() => openMenu(null)} />
       }
     />
   );
@@ -65,16 +67,13 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
       header={header}
       footer={state === 'open' ? <Composer thread={thread} /> : <ClosedNote state={state} />}
     >
-      <MessageList thread={thread} onOptions={choose} />
+      <MessageList thread={thread} onOptions={openMenu} />
       {other && (
         <MenuSheet
           title={chosen ? 'This message' : other.name}
-          open={menuOpen || chosen !== null}
+          open={menuOpen}
           items={menuFor(other, chosen)}
-          onClose={() => {
-            setMenuOpen(false);
-            choose(null);
-          }}
+          onClose={() => setMenuOpen(false)}
         />
       )}
     </Screen>

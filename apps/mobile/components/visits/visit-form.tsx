@@ -9,11 +9,11 @@ import {
   type PlaceType,
   type Visit,
 } from '@alumni/contract';
-import type { ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormField, FormSubmit, FormText } from '@/components/form';
 import {
-  Callout,
+  Badge,
   Checkbox,
   ChipChoice,
   Column,
@@ -43,6 +43,7 @@ const PLACE_EXAMPLES: Record<PlaceType, string> = {
   online: 'Zoom, Google Meet or Teams',
   other: 'A public place, such as a library',
 };
+const WHEN_FIELDS = ['date', 'startTime', 'endTime'] as const;
 const DAY_MS = 24 * 60 * 60_000;
 
 function startingPlan(
@@ -61,6 +62,15 @@ function startingPlan(
   };
 }
 
+/** The safety rules are part of validation, so that they show together with an unticked pledge, not after it. */
+function safePlan(zone: string): typeof visitInput {
+  return visitInput.superRefine((plan, context) => {
+    const faults = visitPlanError(plan, zone, serverNow())?.body.fields ?? {};
+    for (const [field, message] of Object.entries(faults))
+      context.addIssue({ code: 'custom', path: [field], message });
+  });
+}
+
 interface Props {
   header: ReactElement;
   threadId: string;
@@ -70,21 +80,27 @@ interface Props {
 
 function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string }): ReactElement {
   const write = useThreadWrite(counterTo ? 'counterVisit' : 'proposeVisit', threadId);
+  const schema = useMemo(() => safePlan(zone), [zone]);
   const form = useCheckedForm({
-    schema: visitInput,
+    schema,
     defaults: {
       ...startingPlan(zone, counterTo),
       placeType: counterTo?.placeType ?? 'cafe',
       noAlcohol: false,
     },
-    check: (plan) => visitPlanError(plan, zone, serverNow()),
     send: (body) => write.send({ params: { id: counterTo?.id ?? threadId }, body }),
     onDone: () => {
       askToNotify();
       goBack(`/threads/${threadId}`);
     },
   });
-  const { errors } = form.formState;
+  const { trigger } = form;
+  const { errors, isSubmitted } = form.formState;
+  // Changing one of these can mend the error beside another.
+  const when = form.watch(WHEN_FIELDS).join();
+  useEffect(() => {
+    if (isSubmitted) void trigger(WHEN_FIELDS);
+  }, [when, isSubmitted, trigger]);
   const zoneName = foreignZoneName(zone, serverNow());
   const timeError = [errors.startTime?.message, errors.endTime?.message].filter(Boolean).join(' ');
   const timeField = (name: 'startTime' | 'endTime', label: string): ReactElement => (
@@ -94,11 +110,16 @@ function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string 
       </FormField>
     </Column>
   );
+  const footer = (
+    <>
+      <FormField form={form} name="noAlcohol">
+        {(field) => <Checkbox {...field} label={PLEDGE} />}
+      </FormField>
+      <FormSubmit form={form} label="Send proposal" />
+    </>
+  );
   return (
-    <ScrollScreen header={header} footer={<FormSubmit form={form} label="Send proposal" />}>
-      {zoneName && (
-        <Callout icon="globe-outline" message={`Enter ${zoneName}, which differs from this device’s.`} />
-      )}
+    <ScrollScreen header={header} footer={footer}>
       <FormField form={form} name="date">
         {(field) => <WhenField {...field} mode="date" label="Date" earliest={wallDate(serverNow(), zone)} />}
       </FormField>
@@ -108,6 +129,9 @@ function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string 
           {timeField('endTime', 'End time')}
         </Row>
         <FieldNote error={timeError} hint={`Between ${EARLIEST_START} and ${LATEST_END}, online too.`} />
+        {zoneName && (
+          <Badge tone="info" icon="globe-outline" label={`These are in ${zoneName}, not this device’s`} />
+        )}
       </Column>
       <FormField form={form} name="placeType">
         {(field) => <ChipChoice {...field} label="Place type" options={PLACE_OPTIONS} />}
@@ -125,9 +149,6 @@ function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string 
           <Text ink="quiet">{VISIT_PURPOSE}</Text>
         </Row>
       </Field>
-      <FormField form={form} name="noAlcohol">
-        {(field) => <Checkbox {...field} label={PLEDGE} />}
-      </FormField>
     </ScrollScreen>
   );
 }
