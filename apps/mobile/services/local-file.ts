@@ -16,6 +16,9 @@ export async function appendFile(
 
 /** Deletes a copy that a picker, the camera or compression left in the app's cache. */
 export function discardFile(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  try {
+    new File(uri).delete();
+  } catch {
+    // It has gone already, or the system will clear it with the rest of the cache.
+  }
 }

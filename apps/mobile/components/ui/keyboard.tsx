@@ -1,6 +1,13 @@
 import { space } from '@alumni/palette';
-import type { ReactElement, ReactNode } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -21,4 +28,28 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
 /** Shrinks by the keyboard's height. It must start at the top of the window. */
 export function KeyboardAvoider({ offset = 0, ...props }: ViewProps & { offset?: number }): ReactElement {
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} {...props} />;
+}
+
+/** For use inside a `KeyboardAvoider`: as its room shrinks, it scrolls the focused input back into view. */
+export function ShrinkingScroll({ children, contentContainerStyle }: ScrollViewProps): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, height) =>
+      scroll.current?.scrollTo({
+        y: Math.max(0, top + height + space.gutter - layout.height),
+        animated: false,
+      }),
+    );
+  }
+
+  return (
+    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" onLayout={reveal}>
+      <View ref={content} style={contentContainerStyle}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }

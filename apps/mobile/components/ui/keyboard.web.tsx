@@ -14,3 +14,5 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
 export function KeyboardAvoider({ children, style }: ViewProps): ReactElement {
   return <View style={style}>{children}</View>;
 }
+
+export const ShrinkingScroll = ScrollView;

@@ -1,6 +1,6 @@
 import { radius, size, space } from '@alumni/palette';
-import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { paletteStyles } from '@/hooks/use-palette';
@@ -14,19 +14,42 @@ const TOAST_MS = { success: 3500, danger: 8000 };
 
 const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-function ConfirmDialog(): ReactElement | null {
-  const styles = useStyles();
-  const question = usePrompts((state) => state.question);
-  if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
+interface OverlayProps {
+  title: string;
+  onCancel: () => void;
+  children: ReactNode;
+}
+
+function Overlay({ title, onCancel, children }: OverlayProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  // An answer often closes the sheet underneath, and iOS cannot dismiss two modals at once.
+  if (Platform.OS === 'ios') {
+    return (
+      <View aria-modal onAccessibilityEscape={onCancel} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={() => answer(false)}
+      onRequestClose={onCancel}
     >
+      {children}
+    </Modal>
+  );
+}
+
+function ConfirmDialog(): ReactElement | null {
+  const styles = useStyles();
+  const question = usePrompts((state) => state.question);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = question;
+  return (
+    <Overlay title={title} onCancel={() => answer(false)}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.centre}
@@ -46,7 +69,7 @@ function ConfirmDialog(): ReactElement | null {
           </View>
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

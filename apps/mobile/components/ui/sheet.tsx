@@ -1,11 +1,11 @@
 import { radius, size, space } from '@alumni/palette';
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paletteStyles } from '@/hooks/use-palette';
 import { useSpring } from '@/hooks/use-spring';
 import { IconButton } from './icon-button';
-import { KeyboardAvoider } from './keyboard';
+import { KeyboardAvoider, ShrinkingScroll } from './keyboard';
 import { PromptLayer } from './prompt-layer';
 import { Text } from './text';
 
@@ -43,9 +43,7 @@ function Panel({ title, onClose, footer, children }: Props): ReactElement {
           </Text>
           <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <ShrinkingScroll contentContainerStyle={styles.content}>{children}</ShrinkingScroll>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoider>
