@@ -31,7 +31,7 @@ export function FileTile({
   return (
     <View style={styles.tile}>
       <Touch
-        aria-label={`Open ${attachment.name}`}
+        accessibilityHint="Opens or saves the file"
         disabled={download.busy}
         onPress={download.start}
         style={styles.file}

@@ -1,4 +1,5 @@
 import { correctionInput, entrySheetInput, LIMITS, type Attachment, type Message } from '@alumni/contract';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AttachmentView } from '@/components/chat/attachment-view';
 import { UploadStatus } from '@/components/chat/upload-status';
@@ -7,7 +8,6 @@ import { Button, Callout, Card, Field, Row, ScrollScreen, Text } from '@/compone
 import { useThreadWrite } from '@/hooks/talks/use-thread-write';
 import { useUpload, type Upload } from '@/hooks/talks/use-upload';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { goBack } from '@/utils/go-back';
 
 interface FileChoice {
   upload: Upload;
@@ -64,7 +64,7 @@ export function EntrySheetForm({ header, threadId }: Props): ReactElement {
     schema: entrySheetInput,
     defaults: { text: '' },
     send: (body) => request.send({ params: { id: threadId }, body }),
-    onDone: () => goBack(`/threads/${threadId}`),
+    onDone: () => router.dismissTo(`/threads/${threadId}`),
   });
   const file = useFileChoice(threadId, (url) => {
     if (url) form.setValue('attachmentUrl', url, { shouldDirty: true, shouldValidate: true });
@@ -106,7 +106,7 @@ export function CorrectionForm({ header, threadId, sheetId, request }: Correctio
     schema: correctionInput,
     defaults: { text: '', attachmentUrl: null },
     send: (body) => correction.send({ params: { id: sheetId }, body }),
-    onDone: () => goBack(`/threads/${threadId}`),
+    onDone: () => router.dismissTo(`/threads/${threadId}`),
   });
   const file = useFileChoice(threadId, (url) => {
     form.setValue('attachmentUrl', url ?? null, { shouldDirty: true });

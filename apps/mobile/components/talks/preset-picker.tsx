@@ -8,7 +8,6 @@ import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { confirm, showToast } from '@/lib/prompts';
 import { REQUEST_ROUTES } from '@/lib/talks/stale-routes';
-import { goBack } from '@/utils/go-back';
 import { PersonLine } from './person-line';
 
 /** Asks whether to pay for a request beyond the day's free ones. With no points, it offers Premium instead. */
@@ -28,7 +27,7 @@ function leaveAfter({ threadId, toId }: TalkRequest): void {
   askToNotify();
   if (threadId) return router.replace(`/threads/${threadId}`);
   showToast('Request sent.');
-  goBack(`/people/${toId}`);
+  router.dismissTo(`/people/${toId}`);
 }
 
 export function PresetPicker({ person, header }: { person: Person; header: ReactElement }): ReactElement {

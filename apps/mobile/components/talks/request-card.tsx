@@ -42,7 +42,7 @@ export function RequestCard({ request }: { request: TalkRequest }): ReactElement
   return (
     <Card>
       <Touch
-        aria-label={`Profile of ${other.name}`}
+        accessibilityHint="Opens their profile"
         onPress={() => router.push(`/people/${other.id}`)}
         style={styles.person}
       >

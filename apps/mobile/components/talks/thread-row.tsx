@@ -2,7 +2,7 @@ import { WITHDRAWN_USER, type Thread } from '@alumni/contract';
 import { radius, space } from '@alumni/palette';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar, Badge, Card, Column, CountDot, Row, Text } from '@/components/ui';
 import { useTalks } from '@/hooks/talks/use-talks';
 import { useAccount } from '@/hooks/use-account';
@@ -28,11 +28,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const state = notSent ? 'Not sent' : STATE_LABELS[thread.state];
   const when = formatRecent(thread.lastMessageAt);
   return (
-    <Card
-      label={[name, unread > 0 && `${unread} unread`, state, preview, when].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/threads/${id}`)}
-      style={styles.row}
-    >
+    <Card onPress={() => router.push(`/threads/${id}`)} style={styles.row}>
       <Avatar name={other?.name ?? null} size={46} />
       <Column grow gap="xs">
         <Row>
@@ -52,7 +48,11 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
           >
             {preview}
           </Text>
-          <CountDot count={unread} />
+          {unread > 0 && (
+            <View role="img" aria-label={`${unread} unread`}>
+              <CountDot count={unread} />
+            </View>
+          )}
         </Row>
         {state && <Badge label={state} tone={notSent ? 'danger' : 'neutral'} />}
       </Column>

@@ -1,4 +1,5 @@
 import { conductInput, LIMITS, reviewInput, type Visit } from '@alumni/contract';
+import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { FormField, FormSubmit, FormText } from '@/components/form';
 import { PersonLine } from '@/components/talks/person-line';
@@ -9,7 +10,6 @@ import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { showToast } from '@/lib/prompts';
 import { refresh } from '@/lib/query-cache';
-import { goBack } from '@/utils/go-back';
 import { StarPicker } from './star-picker';
 
 const CONDUCT_QUESTION = {
@@ -71,7 +71,7 @@ export function ReviewForm({ header, visit }: Props): ReactElement {
     onDone: (_review, { keptRules }) => {
       void refresh('searchPeople', 'getPerson', 'listReviews');
       showToast(keptRules === false ? REPORTED : 'Thank you. Your review is posted.');
-      goBack(`/threads/${visit.threadId}`);
+      router.dismissTo(`/threads/${visit.threadId}`);
     },
   });
   return (
@@ -108,7 +108,7 @@ export function ConductForm({ header, visit }: Props): ReactElement {
     send: (body) => conduct.send({ params: { id: visit.id }, body }),
     onDone: (_done, { keptRules }) => {
       showToast(keptRules ? 'Thank you for answering.' : REPORTED);
-      goBack(`/threads/${visit.threadId}`);
+      router.dismissTo(`/threads/${visit.threadId}`);
     },
   });
   return (

@@ -15,7 +15,7 @@ export function UpcomingVisit({ visit, clock }: { visit: Visit; clock: VisitCloc
   const thread = useThread(visit.threadId).data;
   const lead = thread?.other && (
     <Touch
-      aria-label={`Open the talk with ${thread.other.name}`}
+      accessibilityHint="Opens the talk"
       onPress={() => router.push(`/threads/${thread.id}`)}
       style={styles.person}
     >

@@ -9,6 +9,7 @@ import {
   type PlaceType,
   type Visit,
 } from '@alumni/contract';
+import { router } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormField, FormSubmit, FormText } from '@/components/form';
@@ -32,7 +33,6 @@ import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRouteQuery } from '@/hooks/use-route-query';
 import { serverNow } from '@/lib/server-clock';
 import { formatClock } from '@/utils/dates';
-import { goBack } from '@/utils/go-back';
 import { foreignZoneName, wallDate } from '@/utils/visit-times';
 import { PLEDGE } from './visit-actions';
 
@@ -91,7 +91,7 @@ function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string 
     send: (body) => write.send({ params: { id: counterTo?.id ?? threadId }, body }),
     onDone: () => {
       askToNotify();
-      goBack(`/threads/${threadId}`);
+      router.dismissTo(`/threads/${threadId}`);
     },
   });
   const { trigger } = form;
