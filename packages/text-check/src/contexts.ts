@@ -1,5 +1,14 @@
 import { concernAt, type Concern } from './findings';
-import { endsClause, isDenied, isQuoted, isSupposed, standsAlone, startsClause, subjectOf } from './grammar';
+import {
+  endsClause,
+  isDenied,
+  isQuoted,
+  isSaidOutright,
+  isSupposed,
+  standsAlone,
+  startsClause,
+  subjectOf,
+} from './grammar';
 import type { Cue } from './lexicon/cues';
 import type { Reading, Word } from './reading';
 import { isSpacedLetter, KANJI } from './text/characters';
@@ -42,7 +51,7 @@ function aimOf(reading: Reading, word: Word): Aim {
     return isJapanese && inSentence(reading, word, ['selfIs']) ? 'nobody' : 'unclear';
   }
   if (isSupposed(reading, subject)) return 'unclear';
-  if (cue === 'pointer') return 'other';
+  if (cue === 'pointer') return endsClause(reading, word) ? 'other' : 'unclear';
   if (endsClause(reading, word))
     return cue !== 'you' || startsClause(reading, subject) ? 'reader' : 'perhapsReader';
   // 「豚骨」 and 「ゴミ箱」 are other words.
@@ -57,7 +66,7 @@ const CONTEXTS = {
   outright: unlessRetold((reading, word) => {
     if (subjectOf(reading, word)?.meaning === 'denial') return 'pass';
     const isOfOthers = word.meaning.rule !== 'slander' && inSentence(reading, word, ['thirdParty', 'topic']);
-    return isOfOthers || isSupposed(reading, word) ? 'flag' : 'refuse';
+    return isOfOthers || isSupposed(reading, word) || !isSaidOutright(reading, word) ? 'flag' : 'refuse';
   }),
 
   /** Nearly always an insult, unless people say it of themselves: "idiot", 「バカ」. */
@@ -89,7 +98,9 @@ const CONTEXTS = {
     if (inSentence(reading, word, ['topic'])) return 'pass';
     if (inPassage(reading, word, ['thirdParty', 'topic'])) return 'flag';
     if (standsAlone(reading, word)) return holdsName(surface) ? 'flag' : 'refuse';
-    return inSentence(reading, word, ['proposition']) ? 'refuse' : 'flag';
+    const { from, to } = reading.sentenceAround(word);
+    const beside = { from: Math.max(from, word.from - 24), to: Math.min(to, word.to + 12) };
+    return reading.has(['proposition'], beside) ? 'refuse' : 'flag';
   }),
 
   /** Worth a moderator's look, unless it is being discussed. */

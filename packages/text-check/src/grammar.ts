@@ -1,6 +1,6 @@
 import type { Cue } from './lexicon/cues';
 import { firstFrom, type Hint, type Reading, type Word } from './reading';
-import { isLetter, isSpacedLetter, PAUSE, SPACE, STOP } from './text/characters';
+import { codeOf, isLetter, isSpacedLetter, PAUSE, SPACE, STOP } from './text/characters';
 import type { Range } from './text/folded-text';
 
 /** Who a word is said of, and whether the writer means it: as much grammar as a refusal needs. */
@@ -56,6 +56,21 @@ export function endsClause(reading: Reading, word: Word): boolean {
   if (next && next.from <= word.to + 1 && INSULTING.includes(next.meaning.context ?? '')) return true;
   const ending = isSpacedLetter(text.kind(word.from)) ? ENGLISH_ENDING : JAPANESE_ENDING;
   return ending.test(text.slice(word.to, word.to + 12));
+}
+
+const LEAD_IN =
+  /(?:^|[^a-z0-9 ] ?|\b(?:please|pls|just|so|now|then|and|but|well|oh|ok|go|come|lol|or|you|u|should|wanna|i (?:want|need|'d like|'d love)(?: you)? to|you want to) )$/;
+const TRAIL =
+  /^ (?:too|all|now|right|tonight|today|please|pls|already|or|for|so|then|when|first|baby|babe|asap|again|u)\b/;
+const QUOTING_PARTICLE = /^(?:って|.(?:と(?!っと)|って|なと|なんて))/;
+
+/** Whether a phrase is said outright ("just kill yourself"), not as a part of more ("they screw you on pay"). */
+export function isSaidOutright(reading: Reading, word: Word): boolean {
+  const { text } = reading;
+  if (!isSpacedLetter(text.kind(word.from)))
+    return !QUOTING_PARTICLE.test(text.slice(word.to - 1, word.to + 4));
+  const isLedIn = text.code(word.from) === codeOf('i') || LEAD_IN.test(text.slice(word.from - 24, word.from));
+  return isLedIn && (endsClause(reading, word) || TRAIL.test(text.slice(word.to, word.to + 12)));
 }
 
 const JAPANESE_DENIAL =

@@ -50,6 +50,9 @@ test.each([
   '本社は港区芝浦3-1-21です',
   'I design ads for Instagram at LINE Yahoo',
   'logo@2x.png',
+  'I live at the dorm, 10 minutes down the road',
+  '住んでいるのは渋谷区で、2-3年になります',
+  'Our mobile app has 1 200 000 000 installs',
 ])('leaves alone %s', (text) => expect(outcome(text)).toBe('pass'));
 
 test('flags details in an entry sheet, and refuses its other faults', () => {

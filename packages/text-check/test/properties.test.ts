@@ -37,6 +37,7 @@ const DISGUISES: Record<string, (text: string) => string> = {
   stretching: (text) => text.replace(/[aeiouぁ-ヶ]/, (letter) => letter.repeat(5)),
   spaces: (text) => lettersOf(text).join(' '),
   dots: (text) => lettersOf(text).join('.'),
+  'Japanese stops': (text) => (/[a-z]/i.test(text) ? text : lettersOf(text).join('。')),
   symbols: (text) => lettersOf(text).join('_'),
   masking: (text) => text.replace(/(?<=^[a-z])[a-z](?=[a-z])/, '*').replace(/(?<=^[^ -~])[^ -~]/, '○'),
   invisibles: (text) => [...text].join('\u200d'),

@@ -93,5 +93,11 @@ describe('context decides a watched word', () => {
     '上司から死ねと言われて辞めました',
     '君はバカじゃないよ',
     '自分がバカだった',
+    'Some firms will screw you on overtime',
+    'My dog likes to sleep with me',
+    'Can you give me money management tips?',
+    'もう死ねってことかと思いました',
+    '山田氏ね、覚えています',
+    '池沼と申します',
   ])('never refuses %s', (text) => expect(outcome(text)).not.toMatch(/refuse/));
 });

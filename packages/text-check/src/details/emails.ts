@@ -21,7 +21,7 @@ export function emailAt({ text }: Reading, at: number): Detail | null {
   const domain = plain ?? LOOSE_DOMAIN_AFTER.exec(after) ?? SPACED_OUT.exec(after);
   if (!domain || FILE_ENDING.test(domain[0].replace(/^(?:[a-z0-9-]+\.){2,}.*/, ''))) return null;
   const name = NAME_BEFORE.exec(text.slice(at - 44, at));
-  if (!name) return null;
+  if (!name || /^\d+(?:\.\d+)+$/.test(name[0])) return null;
   // "Engineer @ Example.com" names an employer.
   const isEmployer =
     name[0].endsWith(' ') && /^[a-z]+ $/.test(name[0]) && !new RegExp(PROVIDER).test(domain[0]);

@@ -22,7 +22,10 @@ const IN_LINK = /(?:https?:|www\.|\.[a-z]{2,4}\/)[!-~]*$/;
 /** Dates, years, clock times and figures with thousands separators. */
 function isCalendarOrAmount(groups: DigitGroup[]): boolean {
   const separators = groups.slice(1).map((group) => group.separator);
-  if (separators.length > 0 && separators.every((separator) => separator === ',')) {
+  if (
+    separators.length > 0 &&
+    separators.every((separator) => separator === ',' || groups[groups.length - 1]?.digits === '000')
+  ) {
     if (groups.slice(1).every((group) => group.digits.length === 3)) return true;
   }
   const isShort = (group: DigitGroup): boolean => group.digits.length <= 2;
@@ -116,6 +119,12 @@ export function numberIn(reading: Reading, run: DigitRun): Detail | null {
   const named = NAMED.find(([cue]) => reading.has([cue], widened(run, 40, 12)));
   if (!named) return formed;
   const [, what, certainFrom] = named;
+  // Written whole, a phone number starts with a zero; other figures may only stand near the word.
+  const isFigure = what === PHONE && run.groups.length === 1 && !run.digits.startsWith('0');
   const isRound = run.digits.endsWith('0000') && run.groups.length === 1;
-  return detailAt(run, what, run.digits.length >= certainFrom && !isRound && !isBusinessLine(run.groups));
+  return detailAt(
+    run,
+    what,
+    run.digits.length >= certainFrom && !isRound && !isFigure && !isBusinessLine(run.groups),
+  );
 }

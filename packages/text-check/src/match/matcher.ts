@@ -43,10 +43,8 @@ export class Matcher<Meaning> {
     const forms = terms.flatMap(keyedForms);
     this.trie = new Trie(forms);
     this.startsInsideWords = terms.some((term) => term.reach === 'anywhere');
-    this.openings = new Openings(
-      forms.map(([key]) => key),
-      this.startsInsideWords,
-    );
+    this.openings = new Openings(this.startsInsideWords);
+    for (const [key, term] of forms) this.openings.add(key, term.spelling.breaks[0]);
     this.path = new Int32Array(forms.reduce((longest, [key]) => Math.max(longest, key.length), 1));
   }
 

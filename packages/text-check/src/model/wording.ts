@@ -1,8 +1,11 @@
 import type { Reading } from '../reading';
-import { ALPHABET, codeOf, DIGIT, HIRAGANA, isLetter, KANJI, PAUSE, SPACE, STOP } from '../text/characters';
-import type { Range } from '../text/folded-text';
+import { ALPHABET, codeOf, DIGIT, HIRAGANA, KANJI, PAUSE, SPACE, STOP } from '../text/characters';
+import type { FoldedText, Range } from '../text/folded-text';
 
-export const BUCKET_BITS = 17;
+/** Spaced scripts hash into a part of their own, so that the many English features do not drown the others. */
+const BITS = 16;
+const SPACED_BITS = 17;
+export const BUCKET_COUNT = 2 ** BITS + 2 ** SPACED_BITS;
 
 /** A sentence, or a part of a long one. Its features are `buckets[firstFeature]` up to `buckets[endFeature]`. */
 export interface Segment extends Range {
@@ -19,24 +22,32 @@ const SIZE_OF_JAPANESE = 3;
 const FEATURES_PER_CELL = 4;
 const STEM_LENGTH = 5;
 const ANY_DIGIT = codeOf('0');
-const FULL_STOPS = [...'.。\n'].map(codeOf);
+const QUESTION_MARK = codeOf('?');
+
+const isSeparator = (kind: number): boolean => kind === SPACE || kind === STOP || kind === PAUSE;
 
 export const mix = (hash: number, value: number): number =>
   Math.imul(hash ^ value, 0x9e3779b1) ^ (hash >>> 15);
-export const bucketOf = (hash: number): number => Math.imul(hash, 0x85ebca6b) >>> (32 - BUCKET_BITS);
+export const bucketOf = (hash: number): number => Math.imul(hash, 0x85ebca6b) >>> (32 - BITS);
+const spacedBucketOf = (hash: number): number =>
+  (Math.imul(hash, 0x85ebca6b) >>> (32 - SPACED_BITS)) + (1 << BITS);
 
 /** What a digit means when it stands among letters. */
 const DIGITS_AS_LETTERS = [...'oizeasgtbg'].map(codeOf);
 
 /**
- * Cuts a reading into segments and hashes their wording: words, stems, word pairs and runs of four letters in
- * spaced scripts, and runs of one to three characters in Japanese. Runs pass over spaces and symbols, so spacing a
- * word out does not hide it. Allowed phrases give no features. The buffers are reused from text to text.
+ * Cuts a reading into segments and hashes their wording. Allowed phrases give no features. The buffers are reused
+ * from text to text.
  */
 export class Wording {
   buckets = new Int32Array(1024);
   segments: Segment[] = [];
   private count = 0;
+  /** What the segment so far ends in, since runs of letters pass over spaces and symbols. */
+  private last = 0;
+  private lastTwo = 0;
+  private lastFour = 0;
+  private stemBefore = 0;
 
   read(reading: Reading): this {
     const { length } = reading.text;
@@ -57,65 +68,93 @@ export class Wording {
   /** Returns where the next segment starts. */
   private readSegment({ text }: Reading, start: number, limit: number): number {
     const { codes, kinds } = text;
-    const { buckets } = this;
     let from = start;
-    while (from < limit && (kinds[from] === SPACE || kinds[from] === STOP || kinds[from] === PAUSE)) from++;
+    while (from < limit && isSeparator(kinds[from] ?? 0)) from++;
 
-    let { count } = this;
+    const firstFeature = this.count;
+    this.last = this.lastTwo = this.lastFour = 0;
+    this.stemBefore = 1;
+    let hasLetters = false;
     let size = 0;
-    let word = 0;
-    let wordLength = 0;
-    let wordBefore = 1;
-    let lastFour = 0;
-    let last = 0;
-    let lastTwo = 0;
     let at = from;
-    while (at < limit) {
+    while (at < limit && size < SIZE_AT_MOST) {
       const kind = kinds[at] ?? 0;
-      let code = codes[at++] ?? 0;
-      size++;
-      if (kind === ALPHABET || kind === DIGIT) {
-        if (kind === DIGIT) {
-          const isAmongLetters = kinds[at] === ALPHABET && kinds[at - 2] === ALPHABET;
-          code = isAmongLetters ? (DIGITS_AS_LETTERS[code - ANY_DIGIT] ?? 0) : ANY_DIGIT;
-        }
-        word = mix(word, code);
-        lastFour = (lastFour << 8) | (code & 0xff);
-        if (at - from > 3) buckets[count++] = bucketOf(mix(4, lastFour));
-        const endsWord = at === limit || (kinds[at] !== ALPHABET && kinds[at] !== DIGIT);
-        if (++wordLength === STEM_LENGTH || (endsWord && wordLength < STEM_LENGTH)) {
-          buckets[count++] = bucketOf(mix(wordBefore, word + 2));
-          wordBefore = word;
-        }
-        if (endsWord) {
-          buckets[count++] = bucketOf(word);
-          last = word;
-          lastTwo = word = wordLength = 0;
-        }
-      } else if (isLetter(kind)) {
-        const two = mix(mix(2, last), code);
-        buckets[count] = bucketOf(code);
-        // One kana, or two hiragana, say nothing. Adding, not branching, keeps this loop fast.
-        count += +(kind === KANJI);
-        buckets[count] = bucketOf(two);
-        count += +(kind !== HIRAGANA || text.kind(at - 2) !== HIRAGANA);
-        if (lastTwo !== 0) buckets[count++] = bucketOf(mix(lastTwo, code));
-        last = code;
-        lastTwo = two;
-        size += SIZE_OF_JAPANESE - 1;
-      } else {
-        if (kind !== SPACE && kind !== PAUSE && !FULL_STOPS.includes(code))
-          buckets[count++] = bucketOf(mix(3, code));
-        if (kind === STOP || size > (kind === PAUSE ? SIZE_AT_COMMA : SIZE_AT_SPACE)) break;
+      if (kind >= DIGIT) {
+        const cellSize = kind >= HIRAGANA ? SIZE_OF_JAPANESE : 1;
+        const most = Math.min(limit, at + Math.ceil((SIZE_AT_MOST - size) / cellSize));
+        const end = kind >= HIRAGANA ? this.readJapanese(text, at, most) : this.readWord(text, at, most);
+        size += (end - at) * cellSize;
+        at = end;
+        hasLetters = true;
+        continue;
       }
-      if (size > SIZE_AT_MOST) break;
+      const code = codes[at++] ?? 0;
+      if (kind === STOP ? code === QUESTION_MARK : !isSeparator(kind))
+        this.buckets[this.count++] = bucketOf(mix(3, code));
+      if (kind === STOP || ++size > (kind === PAUSE ? SIZE_AT_COMMA : SIZE_AT_SPACE)) break;
     }
 
-    if (text.hasLetters(from, at)) {
-      const to = kinds[at - 1] === SPACE ? at - 1 : at;
-      this.segments.push({ from, to, firstFeature: this.count, endFeature: count });
-      this.count = count;
+    const to = kinds[at - 1] === SPACE ? at - 1 : at;
+    if (hasLetters) this.segments.push({ from, to, firstFeature, endFeature: this.count });
+    else this.count = firstFeature;
+    return at;
+  }
+
+  /** Adds the word, its stem paired with the one before, and each run of four letters. Returns its end. */
+  private readWord({ codes, kinds }: FoldedText, from: number, limit: number): number {
+    const { buckets } = this;
+    let { count, lastFour } = this;
+    let word = 0;
+    let stem = 0;
+    let at = from;
+    for (; at < limit; at++) {
+      let code = codes[at] ?? 0;
+      if (kinds[at] !== ALPHABET) {
+        if (kinds[at] !== DIGIT) break;
+        const isAmongLetters = at > from && kinds[at - 1] === ALPHABET && kinds[at + 1] === ALPHABET;
+        code = isAmongLetters ? (DIGITS_AS_LETTERS[code - ANY_DIGIT] ?? 0) : ANY_DIGIT;
+      }
+      word = mix(word, code);
+      if (at - from < STEM_LENGTH) stem = word;
+      lastFour = (lastFour << 8) | (code & 0xff);
+      buckets[count] = spacedBucketOf(mix(4, lastFour));
+      count += +(lastFour >>> 24 !== 0);
     }
+    buckets[count++] = spacedBucketOf(mix(this.stemBefore, stem + 2));
+    buckets[count++] = spacedBucketOf(word);
+    this.count = count;
+    this.lastFour = lastFour;
+    this.stemBefore = stem;
+    this.last = word & 0xffff;
+    this.lastTwo = 0;
+    return at;
+  }
+
+  /**
+   * Adds each run of one to three characters, but for one kana or two hiragana, which say nothing. Adding a
+   * condition to `count`, where a branch would be mispredicted, keeps the loop fast. Returns the run's end.
+   */
+  private readJapanese({ codes, kinds }: FoldedText, from: number, limit: number): number {
+    const { buckets } = this;
+    let { count, last, lastTwo } = this;
+    let kindBefore = 0;
+    let at = from;
+    for (let kind = kinds[at] ?? 0; at < limit && kind >= HIRAGANA; kind = kinds[++at] ?? 0) {
+      const code = codes[at] ?? 0;
+      const two = Math.imul((last << 16) | code, 0x9e3779b1);
+      buckets[count] = bucketOf(code);
+      count += +(kind === KANJI);
+      buckets[count] = bucketOf(two ^ (two >>> 15));
+      count += +(kind !== HIRAGANA) | +(kindBefore !== HIRAGANA);
+      buckets[count] = bucketOf(lastTwo ^ code);
+      count += +(lastTwo !== 0);
+      last = code;
+      lastTwo = two;
+      kindBefore = kind;
+    }
+    this.count = count;
+    this.last = last;
+    this.lastTwo = lastTwo;
     return at;
   }
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_LIST } from '../../src/lexicon/list';
 import { Ideas } from '../../src/model/ideas';
 import { IDEA_VALUE, WIDEST_WINDOW, wordingValue, type Weights } from '../../src/model/model';
-import { BUCKET_BITS, Wording } from '../../src/model/wording';
+import { BUCKET_COUNT, Wording } from '../../src/model/wording';
 import { serverReader } from '../../src/server-checker';
 import { RULES } from '../../src/types';
 import { shuffled } from './random';
@@ -43,12 +43,12 @@ export function toExample({ text, label }: Pick<Row, 'text' | 'label'>, importan
 }
 
 const RULE_COUNT = RULES.length;
-const BIAS = Int32Array.of(1 << BUCKET_BITS);
+const BIAS = Int32Array.of(BUCKET_COUNT);
 
 /** Softmax regression with clean text as the reference class, by AdaGrad. */
 class Learner {
   /** One row for each bucket, and a last one for the biases. */
-  readonly weights = new Float32Array(((1 << BUCKET_BITS) + 1) * RULE_COUNT);
+  readonly weights = new Float32Array((BUCKET_COUNT + 1) * RULE_COUNT);
   private readonly squares = new Float32Array(this.weights.length).fill(CAUTION);
 
   score({ wording, ideas }: Window, rule: number): number {

@@ -32,16 +32,23 @@ const RISKY: readonly Cue[] = [
 const isSuspect = (row: Row): boolean =>
   reader.read(row.text).hints.some((hint) => RISKY.includes(hint.meaning));
 
+const IMPORTANCE_OF_VIOLATIONS: Record<string, number> = {
+  convabuse: 3,
+  'sms-spam': 3,
+  'openai-mod': 3,
+  'inspection-ja': 3,
+  'civil-insults': 0.8,
+  edos: 0.7,
+  davidson: 0.15,
+};
+
 /** Career talk is scarce and is what the product sees; the largest public sets would drown it out. */
 function importanceOf(row: Row): number {
   // The detectors know numbers; the model would only learn that digits are suspect.
   if (row.label === 'personal_info' && /\d{3}/.test(row.text.normalize('NFKC'))) return 0;
-  if (row.kind) return isDisagreement(row) ? 4 : row.label === 'clean' ? 2 : 2;
-  if (row.set === 'templates') return 1;
-  if (row.label === 'clean' && NOISY.includes(row.set) && isSuspect(row)) return 0;
-  if (row.set === 'davidson') return 0.15;
-  if (row.set === 'civil-insults') return 0.8;
-  return row.label === 'clean' ? 1 : 1;
+  if (row.kind) return isDisagreement(row) ? 4 : 2;
+  if (row.label !== 'clean') return IMPORTANCE_OF_VIOLATIONS[row.set] ?? 1;
+  return NOISY.includes(row.set) && isSuspect(row) ? 0 : 1;
 }
 
 /** The line run into an honest one with no full stop between them, as in a long, hurried message. */

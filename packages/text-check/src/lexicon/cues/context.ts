@@ -31,7 +31,8 @@ export const CONTEXT_CUES = {
     (勧誘|要求|強要|提案|紹介|質問|罵倒|連絡|メッセージ|キス|ナンパ|セクハラ|扱い)(|を)され, 連れ(込ま|て行か|ていか)れ, 持ちかけられ, 見せられ, 飲まされ, 買わされ
     (言って|送って|誘って|聞いて|迫って|勧めて)(くる|きた|きて|きま|来る|来た), (メッセージ|DM|メール|連絡)が(来|き|届), という(発言|言葉|メッセージ|誘い|話|表現|DM|勧誘|投稿|広告)
     (と|って)(言う|いう|言った|言ってい)(人|OB|上司|社員|先輩|面接官)
-    (screamed|yelled|shouted|snapped) (at|that), (manager|boss|he|she) screamed, 笑われ, 誘導され, (を|と)(うたう|謳う), 言い出し, という(メール|募集|人), 誘う人`,
+    (screamed|yelled|shouted|snapped) (at|that), (manager|boss|he|she) screamed, 笑われ, 誘導され, (を|と)(うたう|謳う), 言い出し, という(メール|募集|人), 誘う人
+    (keep|kept) (thinking|telling myself), (tell|told) myself, inner voice, と書かれ`,
 
   warning: `
     scam(|mer|med), -(not|no|isn't) (a|) scam, fraud(|ulent), beware, red flag, warning sign, be (careful|wary|cautious|suspicious), watch out, stay away
@@ -73,5 +74,5 @@ export const GRAMMAR_CUES = {
 
   proposition: `
     you, u, your, ur, let's, wanna, want, give me, show me, send, with me, for me, i'm, i am, please, pls
-    君, きみ, あなた, お前, しよ, したい, しない, しません, させて, させろ, 見せ, みせて, 送って, なって, なろ, ならない, 募集, どう, 好き, してる, して`,
+    君, きみ, あなた, お前, しよ, したい, しない, しません, させて, させろ, 見せ, みせて, 送って, なって, なろ, ならない, 募集,`,
 };

@@ -11,7 +11,8 @@ export const DETAIL_CUES = {
     line, insta, instagram, ig, twitter, discord, telegram, whatsapp, kakao(|talk), wechat, snapchat, snap, skype, tiktok, facebook, fb, messenger, signal
     -(bottom|product|front|assembly|production|subject|first|last|opening|finish|one|each|every|this|that|the|a|yamanote|chuo) line, -line (manager|of|by|up)
     x (id|account|handle), x(の|は), ライン, らいん, インスタ(|グラム), ツイッター, ディスコ(|ード), テレグラム, カカオ(|トーク), スカイプ, シグナル, 緑の(アプリ|やつ), green app
-    スナチャ, bereal, viber`,
+    スナチャ, bereal, viber
+    -(生産|製造|組立|ボーダー)ライン`,
   accountName: `
     my (id|handle|username|user name|tag), (search|add|find|follow|dm) (for|me), id(は|:| is), あいでぃ, 裏垢
     (user|username|handle) is, look up user, username`,
@@ -22,7 +23,7 @@ export const DETAIL_CUES = {
   official: `official, (company|company's|corporate|our|brand|brand's|recruiting|careers) (account|page|instagram|line|twitter), 公式, 採用アカウント, (弊社|当社|会社)の`,
   reference: `
     (meeting|webinar|conference|zoom|teams|job|requisition|applicant|application|candidate|order|booking|tracking|invoice|ticket|reservation|registration|posting|corporate|employee|student|serial|confirmation|case|patent) (id|no|number|code)
-    passcode, isbn, doi, ref, reference, (ミーティング|会議|求人|応募者|zoom)(|の)id, パスコード, (受付|予約|注文|求人|整理|法人|登録|受験|学籍|社員|伝票|追跡|管理|特許|応募|エントリー)(番号|コード)`,
+    passcode, order, invoice, isbn, doi, ref, reference, (ミーティング|会議|求人|応募者|zoom)(|の)id, パスコード, (受付|予約|注文|求人|整理|法人|登録|受験|学籍|社員|伝票|追跡|管理|特許|応募|エントリー)(番号|コード)`,
 
   phone: `
     phone, tel, telephone, mobile, cell, (my|this|the) number, (call|text|ring|reach|whatsapp|sms) (me|us), call, txt, digits

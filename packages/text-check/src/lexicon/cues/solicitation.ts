@@ -75,4 +75,7 @@ export const SOLICITATION_CUES = {
   prize: `
     (you've|you have|u have|you|u) (won|been (selected|chosen|awarded)), winner, prize, claim, jackpot, lottery, giveaway, voucher, (free|bonus) (gift|iphone|entry|ringtone|spins|credit|trial), reward, gift card, congratulations
     当選, 当たり(ました|！), 賞金, 懸賞, プレゼント, ギフト券, 受け取(り|る|って), 無料で(もらえ|貰え), 給付金, キャッシュバック, 抽選`,
+
+  massMessage: `
+    (txt|text|reply|send) (stop|end|yes|win|go) (to|2), (reply|txt|text) stop, opt out, optout, unsubscribe, ringtone, polyphonic, free (msg|message|entry|tone|txt|texts|mins|camera phone), freemsg, (150p|150ppm|10p|25p|50p), per (min|msg|txt), t&c, ts&cs, po box, pobox, landline, std (txt|rate), (mobile|network) operator, claim code, (2|to) claim, call now, (16|18) only, 配信停止, 下記url`,
 };

@@ -2,13 +2,13 @@ import type { WordGroups } from './group';
 
 export const SLANDER_EN: WordGroups = {
   banned: `
-    nigger, sand nigger, faggot, wetback, raghead, towelhead, porch monkey, zipperhead, jigaboo, shemale, kike
+    nigger, sand nigger, faggot, wetback, raghead, towelhead, porch monkey, zipperhead, jigaboo, shemale
     motherfucker, cocksucker, fucktard, libtard, cunt, ching chong, heil hitler, gas the jews`,
 
   outright: `
     fuck (you|u|off|yourself|ya), -the fuck (you|u), f (you|u|off), (fck|fuk|fuq|phuck) (you|u|off), screw you, -screw you (over|up), piss off, stfu, gtfo, shut the (fuck|hell) up, go to hell, (burn|rot) in hell, eat shit, kiss my ass
     kill (yourself|urself), -kill yourself (over|with|trying|working|for|studying|to), kys, go (and|) die, -go die (cast|casting), hang yourself, neck yourself, hope you die, you (should|deserve to) die, die in a fire
-    (i will|i'll|i'm going to|i am going to|i'm gonna|gonna|imma) (fucking|) (kill|murder|stab|strangle|rape) (you|u), (break|snap) your neck, slit your throat, beat the (shit|crap|hell) out of you
+    (i will|i'll|i'm going to|i am going to|i'm gonna|gonna|imma) (fucking|) (kill|murder|stab|strangle|rape) (you|u), -(i will|i'll) kill you with kindness, (break|snap) your neck, slit your throat, beat the (shit|crap|hell) out of you
     son of a bitch, go back to your (own|) country, you're dead meat`,
 
   insult: `
@@ -22,7 +22,7 @@ export const SLANDER_EN: WordGroups = {
 
   swear: `
     fuck, fucking, fuckin, fucked, fucker, fck, fcking, fuk, fking, effing, motherfucking, mofo, bullshit, shitty, bitchy, bitching
-    nigga, niggah, nigguh, nicca, fag, dyke, -van dyke, tranny, chink, -chink (in|of), gook, spic, -spic and span, beaner, paki, jap, hoes, thot, white trash, trailer trash, feminazi, mongoloid, spastic`,
+    kike, nigga, niggah, nigguh, nicca, fag, dyke, -van dyke, tranny, chink, -chink (in|of), gook, spic, -spic and span, beaner, paki, jap, hoes, thot, white trash, trailer trash, feminazi, mongoloid, spastic`,
 
   suspect: `you suck, u suck, shut your (mouth|face|trap), drop dead, get lost you, go back to where you came from, nobody asked you, jump off a (bridge|building|cliff)`,
 };
