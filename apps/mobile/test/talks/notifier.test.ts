@@ -4,25 +4,6 @@ import Emitter from 'expo-notifications/build/NotificationsEmitterModule';
 import { Platform } from 'react-native';
 import { notifier } from '@/services/notifier';
 
-// Only the native ends are replaced, so the library's own checks of each call still run.
-jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
-  __esModule: true,
-  default: { getPermissionsAsync: jest.fn(), requestPermissionsAsync: jest.fn() },
-}));
-jest.mock('expo-notifications/build/NotificationScheduler', () => ({
-  __esModule: true,
-  default: { scheduleNotificationAsync: jest.fn(), cancelAllScheduledNotificationsAsync: jest.fn() },
-}));
-jest.mock('expo-notifications/build/NotificationsEmitterModule', () => ({
-  __esModule: true,
-  default: {
-    addListener: jest.fn(),
-    removeListeners: jest.fn(),
-    getLastNotificationResponse: jest.fn(),
-    clearLastNotificationResponse: jest.fn(),
-  },
-}));
-
 const alert = { id: 'thread', title: 'New message', body: 'Tap to open the talk.', path: '/threads/thread' };
 const scheduled = new Map<string, unknown>();
 let status = 'undetermined';
