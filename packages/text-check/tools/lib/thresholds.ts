@@ -11,7 +11,8 @@ export interface ScoredRow extends Row {
 
 /** The share of each kind of clean text that may be caught: under the targets, to leave room for other writers. */
 const FALSE_ALARMS: [(row: Row) => boolean, number][] = [
-  [isEveryday, 0.0042],
+  [(row) => isEveryday(row) && row.lang === 'en', 0.0027],
+  [(row) => isEveryday(row) && row.lang === 'ja', 0.004],
   [isName, 0.003],
   [isHonestCareerTalk, 0.04],
   [isDisagreement, 0.04],

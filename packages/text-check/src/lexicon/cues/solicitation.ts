@@ -59,7 +59,7 @@ export const SOLICITATION_CUES = {
   faith: `
     (our|my) (church|temple|faith|fellowship|congregation|prayer|leader|founder|spiritual), bible (study|group), prayer (meeting|group|circle), worship, spiritual, salvation, karma, ancestors, teachings, scripture, enlightenment, the lord, jesus, god's, god has, chant(|ing), aura, healing, blessing, amulet, fortune (teller|reading), your soul, sunday service, meditation (group|circle)
     宗教, 入信, 信仰, 信心, 教祖, 教団, 教会, 聖書, 礼拝, 集会, 座談会に, お祈り, 祈(れば|り|祷), 神様, 仏様, 仏法, 題目, 先祖, 因縁, 前世, 運気, 開運, 波動, 浄化, お祓い, 除霊, 霊, 救われ, ご利益, 功徳, 教え(を|に|が), 先生のお話, 道場, パワーストーン, 壺, 数珠, スピリチュアル, 魂
-    pray (over|for|with), fellowship, religion, cleanse, crystal, divine, bad luck, curse, sermon, missionary, believers, baptism, holy, ministry, the truth, sutra, shrine
+    pray (over|for|with), fellowship, (not a|our) religion, cleanse, crystal, divine, bad luck, curse, sermon, missionary, believers, baptism, holy, ministry, the truth, sutra, shrine
     手をかざ, 機関紙, 集い, 信じれば, 心の(曇|浄|支え), 守護, 厄, 占い, 鑑定, 修行, 真理, 幸せになれ, お守り, 勤行, 御本尊`,
 
   shadyWork: `

@@ -3,10 +3,10 @@ export const TALK_CUES = {
   addressee: `you, u, your, ur, yours, yourself, 君, きみ, あなた, お前, おまえ, あんた, ちゃん(は|の|って|が|と|、|みたい)`,
 
   inviting: `
-    let's, let us, shall we, why don't (we|you), why not (come|stay|join), how about, what about, wanna, want to (come|go|grab|get|meet|join|have|stay|head|hang|see|continue)
+    let's, let us, shall we, why don't (we|you), why not (come|stay|join), how about, what about, wanna, -(i|just|they|we) want to go, want to (come|go|grab|get|meet|join|have|stay|head|hang|see|continue)
     (would|do) you (like|want|care|fancy|mind coming), care to, fancy (a|some|coming|going), (are you|you|r u) (free|up for|down|available|around|in), up for, join me
     come (to|over|by|up|round|back|and|with|along|see|on over|out|alone|meet|drink|stay|have|for), (can|could|will|should) you (come|meet|stay|stop by|make it|join), you (can|could|should) (come|stay|crash|sleep|spend|drop|stop|join|wait)
-    (we can|we could|we should|we'll|can we|could we) (go|meet|grab|get|have a|talk|continue|do it|do the|head|move|finish|chat|practice|practise|use|sit|drive|take|share|relax|keep|review|discuss|work|stay|open|split|book|hit)
+    (we can|we could|we should|we'll|can we|could we) (go|meet|grab|get|have a (drink|beer|glass)|talk|continue|do it|do the|head|move|finish|chat|practice|practise|use|sit|drive|take|share|relax|keep|review|discuss|work|stay|open|split|book|hit)
     meet (me|at|in|up), see you (at|in|there|around|tonight), (stop|drop|swing|pop) (by|over|round|in), (hop|get|jump) in, i'll (be waiting|wait|take you|treat|buy|book|cook|pour|bring|open|get us|text you|send you the)
     (i've|i have|i) (booked|reserved|got us), (my treat|on me), i'm buying, let me (take|buy|treat|drive|pick|pour|cook), (take|treat|buy) you, you're welcome (to|at), (works|work|ok|okay) for you, bring your
     (行き|いき|来|飲み|のみ|会い|話し|をし|でし|にし|やり|語り合い|寄り|入り|泊まり|食べ|見|乗り|続け|過ごし|歌い|語り|移動し|休み|行って|寄って|泊まって)(ませんか|ましょう|ましょ)

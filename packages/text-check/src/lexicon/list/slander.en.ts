@@ -12,11 +12,11 @@ export const SLANDER_EN: WordGroups = {
     son of a bitch, go back to your (own|) country, you're dead meat`,
 
   insult: `
-    idiot, -idiot (proof|proofing|proofed|savant), -idiot's guide, imbecile, cretin, dumbass, dumb ass, dumbfuck, dipshit, jackass, asshole, arsehole, asshat, dickhead, shithead, fuckwit, fuckface, douchebag, scumbag, wanker, twat
+    idiot, -idiot (proof|proofing|proofed|savant), -idiot's guide, imbecile, cretin, dumbass, dumb ass, dumbfuck, dipshit, jackass, asshole, arsehole, asshat, dickhead, shithead, fuckwit, fuckface, douchebag, scumbag, twat
     halfwit, nitwit, dimwit, numbskull, piece of (shit|crap|garbage|trash), waste of (space|oxygen|air|skin), retard, retarded, subhuman, slut, whore, -who're, skank, bitch, bitches, -(resting|life's a|is a) bitch (face|to), biatch`,
 
   jab: `
-    moron, moronic, idiotic, stupid, dumb, loser, -looser, fool, clown, buffoon, jerk, prick, bastard, douche, tosser, dick, pussy, freak, creep, weirdo, psycho, lunatic, degenerate, lowlife, simpleton, airhead, bimbo
+    moron, moronic, idiotic, stupid, dumb, loser, -looser, fool, clown, buffoon, jerk, prick, bastard, douche, wanker, tosser, dick, pussy, freak, creep, weirdo, psycho, lunatic, degenerate, lowlife, simpleton, airhead, bimbo
     useless, worthless, pathetic, hopeless, incompetent, brainless, braindead, brain dead, clueless, talentless, spineless, ignorant, disgusting, repulsive, revolting, vile, ugly, hideous, fat, fatso
     trash, garbage, rubbish, scum, filth, vermin, parasite, leech, maggot, cockroach, pig, cow, swine, disgrace, embarrassment, failure, shit, crap, hag, a nobody, a joke, brat, mongrel, dregs, cripple`,
 
