@@ -70,9 +70,10 @@ async function scheduleReminders(): Promise<void> {
 /** Raises notifications on this phone alone, with no push service. */
 export const notifier: Notifier = {
   async register() {
-    const { granted, status } = await getPermissionsAsync();
+    const { granted, canAskAgain } = await getPermissionsAsync();
     if (granted) return 'local';
-    if (status !== 'undetermined') return null;
+    // Android reports "denied" before it has ever asked, so the status cannot decide this.
+    if (!canAskAgain) return null;
     // Android 13 asks only on behalf of an app that has a channel.
     await openChannel();
     if (!(await requestPermissionsAsync()).granted) return null;

@@ -69,7 +69,7 @@ export function PresetPicker({ person, header }: { person: Person; header: React
         label="Send request"
         busy={request.busy}
         disabled={request.disabled || presetId === null}
-        onPress={() => send(false)}
+        onPress={() => void send(false)}
       />
     </>
   );

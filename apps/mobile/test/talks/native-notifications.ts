@@ -19,3 +19,7 @@ jest.mock('expo-notifications/build/NotificationsEmitterModule', () => ({
     clearLastNotificationResponse: jest.fn(),
   },
 }));
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  __esModule: true,
+  default: { setNotificationChannelAsync: jest.fn() },
+}));

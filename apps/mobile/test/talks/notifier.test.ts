@@ -7,9 +7,10 @@ import { notifier } from '@/services/notifier';
 const alert = { id: 'thread', title: 'New message', body: 'Tap to open the talk.', path: '/threads/thread' };
 const scheduled = new Map<string, unknown>();
 let status = 'undetermined';
+let canAskAgain = true;
 
 beforeEach(async () => {
-  const permission = async () => ({ status, granted: status === 'granted' });
+  const permission = async () => ({ status, granted: status === 'granted', canAskAgain });
   jest.mocked(Permissions.getPermissionsAsync).mockImplementation(permission);
   jest
     .mocked(Permissions.requestPermissionsAsync)
@@ -25,7 +26,8 @@ beforeEach(async () => {
 });
 
 test('reminders wait for permission, and go when their visit does', async () => {
-  status = 'undetermined';
+  status = Platform.OS === 'android' ? 'denied' : 'undetermined';
+  canAskAgain = true;
   const at = Date.now() + 3_600_000;
   await notifier.remind([{ ...alert, id: 'visit', at }]);
   expect(scheduled.size).toBe(0);
@@ -40,6 +42,7 @@ test('reminders wait for permission, and go when their visit does', async () => 
 
 test('someone who said no is not asked again', async () => {
   status = 'denied';
+  canAskAgain = false;
   expect(await notifier.register()).toBeNull();
   expect(Permissions.requestPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -1,0 +1,48 @@
+import type { ApiClient, Routes } from '@alumni/contract';
+
+export interface Member {
+  id: string;
+  token: string;
+  api: ApiClient<Routes>;
+}
+
+/** What the tests of talks need from a running server. */
+export interface World {
+  student(): Promise<Member>;
+  /** Approved. */
+  worker(company?: string): Promise<Member>;
+  /** A new student and worker, whose thread holds the student's first preset. */
+  talk(company?: string): Promise<{ student: Member; worker: Member; threadId: string }>;
+  /** Moves the server's clock forward. */
+  advance(milliseconds: number): Promise<unknown>;
+}
+
+const TWO_DAYS = 48 * 3_600_000;
+
+async function serverTime({ api }: Member) {
+  return Date.parse((await api('getServiceInfo')).now);
+}
+
+export async function proposeVisit(proposer: Member, threadId: string) {
+  const date = new Date((await serverTime(proposer)) + TWO_DAYS).toISOString().slice(0, 10);
+  return proposer.api('proposeVisit', {
+    params: { id: threadId },
+    body: {
+      date,
+      startTime: '14:00',
+      endTime: '15:00',
+      placeType: 'cafe',
+      placeName: 'Station Cafe',
+      noAlcohol: true,
+    },
+  });
+}
+
+/** An accepted visit whose time has come. */
+export async function startedVisit(world: World, company?: string) {
+  const talk = await world.talk(company);
+  const visit = await proposeVisit(talk.student, talk.threadId);
+  await talk.worker.api('acceptVisit', { params: { id: visit.id }, body: { noAlcohol: true } });
+  await world.advance(Date.parse(visit.end) - (await serverTime(talk.student)));
+  return { ...talk, visit };
+}
