@@ -14,7 +14,7 @@ const STATE_LABELS: Record<Thread['state'], string | null> = {
   blocked_by_you: 'Blocked',
   not_verified: 'Verification pending',
   unavailable: 'Unavailable',
-  withdrawn: 'Closed',
+  withdrawn: null,
 };
 
 export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
@@ -24,7 +24,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const notSent = useTalks((state) => state.outbox.some((item) => item.threadId === id && item.failed));
   const name = other?.name ?? WITHDRAWN_USER;
   const latest = lastMessage ? previewOf(lastMessage, userId) : 'No messages yet';
-  const preview = draft && !unread ? `Draft: ${draft}` : latest;
+  const preview = !other ? 'This talk is closed' : draft && !unread ? `Draft: ${draft}` : latest;
   const state = notSent ? 'Not sent' : STATE_LABELS[thread.state];
   const when = formatRecent(thread.lastMessageAt);
   return (

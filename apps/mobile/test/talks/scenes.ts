@@ -8,6 +8,8 @@ export interface Member {
 
 /** What the tests of talks need from a running server. */
 export interface World {
+  /** Such as http://127.0.0.1:4000. */
+  origin: string;
   student(): Promise<Member>;
   /** Approved. */
   worker(company?: string): Promise<Member>;
