@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useNavigation } from 'expo-router';
+import { useNavigation, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { confirm } from '@/lib/prompts';
@@ -14,6 +14,7 @@ export interface LeaveGuard {
 /** Asks before Back, a swipe or closing the browser tab would lose what was typed. */
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
+  const pathname = usePathname();
   const saved = useRef(false);
 
   async function leave(action: () => void): Promise<void> {
@@ -24,7 +25,9 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
       cancelLabel: 'Keep editing',
       danger: true,
     };
-    if (!unsaved || saved.current || (await confirm(question))) action();
+    if (!unsaved || saved.current || (await confirm(question))) return action();
+    // The browser's own Back has already changed the address.
+    if (Platform.OS === 'web' && window.location.pathname !== pathname) window.history.forward();
   }
 
   usePreventRemove(unsaved, ({ data }) => void leave(() => navigation.dispatch(data.action)));

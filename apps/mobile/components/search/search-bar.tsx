@@ -6,6 +6,7 @@ import { Avatar, Icon, IconButton, Row, Touch } from '@/components/ui';
 import { useFieldStyles } from '@/components/ui/field';
 import { useProfile } from '@/hooks/use-account';
 import { paletteStyles, usePalette } from '@/hooks/use-palette';
+import { monogram } from '@/utils/monogram';
 
 interface Props {
   label: string;
@@ -23,7 +24,11 @@ export function SearchBar({ label, text, onType, filterCount, onOpenFilters }: P
   const [focused, setFocused] = useState(false);
   return (
     <Row style={styles.bar}>
-      <Touch aria-label="Open My page" onPress={() => router.navigate('/my-page')} style={styles.avatar}>
+      <Touch
+        aria-label={`${monogram(initials)}: your page`}
+        onPress={() => router.navigate('/my-page')}
+        style={styles.avatar}
+      >
         <Avatar name={initials} />
       </Touch>
       <View style={[field.box, styles.box, focused && field.focused]}>

@@ -3,6 +3,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { usePalette } from '@/hooks/use-palette';
 import type { Ink } from './text';
 
+// Otherwise the first icon to be drawn stays blank on the web until the browser has measured the font.
+Ionicons.loadFont().catch(() => {});
+
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 interface Props {
