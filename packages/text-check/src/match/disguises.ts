@@ -43,6 +43,7 @@ export function endOfStretch(text: FoldedText, at: number): number {
   const { codes } = text;
   const limit = Math.min(text.length, at + LONGEST_STRETCH);
   let end = at + 1;
+  if (codes[end] !== codes[at] && quirks[codes[end] ?? 0] === 0) return end;
   for (; end < limit; end++) {
     const code = codes[end] ?? 0;
     if (code === codes[at]) continue;

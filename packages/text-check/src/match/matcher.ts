@@ -85,7 +85,7 @@ export class Matcher<Meaning> {
 
   /** Goes on from a node that the cell at `from` led to. Plain letters, which most are, need no branching. */
   private follow(start: number, startDepth: number, from: number): void {
-    const { trie, path } = this;
+    const { trie, path, startsInsideWords } = this;
     const { codes, kinds } = this.text;
     for (
       let node = start, depth = startDepth, at = from;
@@ -94,7 +94,8 @@ export class Matcher<Meaning> {
     ) {
       path[depth] = at;
       if ((kinds[at + 1] ?? 0) < DIGIT || !isPlainLetter(codes, at + 1)) return this.branch(node, depth, at);
-      if (trie.hasValues(node)) this.report(node, at, at + 1);
+      const isMidWord = kinds[at + 1] === ALPHABET && kinds[at] === ALPHABET && !startsInsideWords;
+      if (!isMidWord && trie.hasValues(node)) this.report(node, at, at + 1);
       depth++;
     }
   }
@@ -102,7 +103,7 @@ export class Matcher<Meaning> {
   private branch(node: number, depth: number, at: number): void {
     const stretchEnd = endOfStretch(this.text, at);
     if (this.trie.hasValues(node)) this.report(node, at, stretchEnd);
-    if (this.trie.firstChild(node) === NONE) return;
+    if (!this.trie.hasChildren(node)) return;
     const { codes } = this.text;
     this.readOn(node, depth + 1, at + 1);
     if (!isLetter(this.text.kind(at))) return;

@@ -20,6 +20,7 @@ export interface Spelling {
   closer: number;
 }
 
+const UNBROKEN: readonly number[] = [];
 const scratch = new FoldedText();
 
 export function spell(phrase: string): Spelling {
@@ -39,7 +40,7 @@ export function spell(phrase: string): Spelling {
   const last = kinds[kinds.length - 1] ?? 0;
   return {
     letters,
-    breaks,
+    breaks: breaks.length > 0 ? breaks : UNBROKEN,
     startsSpaced: isSpacedLetter(first),
     endsSpaced: isSpacedLetter(last),
     endsInAlphabet: last === ALPHABET,

@@ -80,10 +80,12 @@ export class Wording {
     while (at < limit && size < SIZE_AT_MOST) {
       const kind = kinds[at] ?? 0;
       if (kind >= DIGIT) {
-        const cellSize = kind >= HIRAGANA ? SIZE_OF_JAPANESE : 1;
-        const most = Math.min(limit, at + Math.ceil((SIZE_AT_MOST - size) / cellSize));
-        const end = kind >= HIRAGANA ? this.readJapanese(text, at, most) : this.readWord(text, at, most);
-        size += (end - at) * cellSize;
+        const room = SIZE_AT_MOST - size;
+        const isJapanese = kind >= HIRAGANA;
+        const end = isJapanese
+          ? this.readJapanese(text, at, Math.min(limit, at + Math.ceil(room / SIZE_OF_JAPANESE)))
+          : this.readWord(text, at, Math.min(limit, at + room));
+        size += (end - at) * (isJapanese ? SIZE_OF_JAPANESE : 1);
         at = end;
         hasLetters = true;
         continue;
