@@ -1,0 +1,118 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fill, openApp, press, see, seeNo, seePath } from './support/app';
+import { newStudent, newWorker, failOnce, unique, watchCalls } from './support/server';
+
+const requestButton = () => screen.findByRole('button', { name: 'Send talk request' });
+
+it('filters by company and job type, and says why each person is shown', async () => {
+  const company = unique('Kaisha');
+  const [student] = await Promise.all([
+    newStudent({ industries: ['finance'] }),
+    newWorker({ displayName: 'Aiko Analyst', company, industry: 'finance', jobType: 'アナリスト' }),
+    newWorker({ displayName: 'Ken Seller', company, jobType: 'Sales' }),
+  ]);
+  await openApp('/', student);
+  await press('Filters');
+  await fill({ Company: company.toUpperCase(), 'Job type': 'あなりすと' });
+  await press('Show results');
+  expect(await screen.findByRole('button', { name: /Aiko Analyst/ })).toHaveTextContent(
+    /No reviews yet.*Matches your industry/,
+  );
+  await seeNo('Ken Seller');
+
+  await press(/^Remove filter Job type/);
+  await see('Ken Seller');
+
+  await fill({ 'Search by company': unique('Nowhere') });
+  await see('No one matches');
+});
+
+it('puts the premium filters behind the prompt', async () => {
+  await openApp('/', await newStudent());
+  await press('Filters');
+  await press(/Minimum rating/);
+  await see(/part of Premium/);
+});
+
+it('offers Retry when the list fails', async () => {
+  const student = await newStudent();
+  await failOnce(student, 'listBlocks');
+  await openApp('/blocked', student);
+  await press('Retry');
+  await see('You have blocked no one');
+});
+
+it('turns the request off for a worker who is not yet approved', async () => {
+  const [student, worker] = await Promise.all([newStudent(), newWorker({ verifyStatus: 'pending' })]);
+  await openApp(`/people/${student.id}`, worker);
+  expect(await requestButton()).toBeDisabled();
+  await press('Verification pending');
+  await seePath('/verification');
+});
+
+it('follows a request from sent to withdrawn, and a pause', async () => {
+  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+  await student.api('sendRequest', { body: { toId: worker.id, presetId: 1 } });
+  await openApp(`/people/${worker.id}`, student);
+  await press('Withdraw');
+  await worker.api('updateSettings', { body: { paused: true } });
+  await press('Withdraw request');
+  await see(/not taking new requests/);
+  expect(await requestButton()).toBeDisabled();
+});
+
+it('retries a failed report under the same client id', async () => {
+  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+  await openApp(`/people/${worker.id}`, student);
+  const calls = watchCalls();
+  await press('Report');
+  await press('Solicitation', 'radio');
+  await fill({ 'What happened': 'They tried to sell me a seminar.' });
+  await failOnce(student, 'report');
+  await press('Send report');
+  await press('Retry');
+  await see(/^Report sent/);
+
+  const [first, second] = calls.filter(({ path }) => path === '/api/reports');
+  expect(first?.body).toMatchObject({
+    targetId: worker.id,
+    rule: 'solicitation',
+    clientId: expect.any(String),
+  });
+  expect(second).toEqual(first);
+});
+
+it('takes a blocked person out of Search, and brings them back on Unblock', async () => {
+  const [company, displayName] = [unique('Blocked'), unique('Jun')];
+  const [student] = await Promise.all([newStudent(), newWorker({ displayName, company })]);
+  await openApp('/', student);
+  await fill({ 'Search by company': company });
+  await waitFor(() => expect(screen.getAllByText('No reviews yet')).toHaveLength(1));
+  await press(new RegExp(displayName));
+  await press('Block');
+  await press('Block');
+  await see('No one matches');
+
+  await press('My page', 'tab');
+  await press(/Blocked users/);
+  await press(`Unblock ${displayName}`);
+  await press(/^Unblock$/);
+  await see('You have blocked no one');
+  await press('Back');
+  await press('Search', 'tab');
+  await see(displayName);
+});
+
+it('moves a switch back when its save fails, and forward on Retry', async () => {
+  const student = await newStudent();
+  await openApp('/my-page', student);
+  const pause = () => screen.getByRole('switch', { name: 'Pause requests and offers' });
+  await failOnce(student, 'updateSettings');
+  await press('Pause requests and offers', 'switch');
+  await screen.findByRole('button', { name: 'Retry' });
+  await waitFor(() => expect(pause()).not.toBeChecked());
+
+  await press('Retry');
+  await waitFor(() => expect(pause()).toBeChecked());
+  expect((await student.api('getAccount')).paused).toBe(true);
+});

@@ -1,0 +1,146 @@
+import { newStudent, newTalk, newWorker, openAs, PASSWORD, suspend, unique } from './account-steps';
+import { expect, expectAccessible, test } from './fixtures';
+import { button } from './talk-steps';
+
+const PICTURE = 'apps/mobile/assets/logo.png';
+
+const input = (page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+test('acceptance 1: a new worker whose documents are pending cannot send a talk request', async ({
+  page,
+}) => {
+  const university = unique('Daigaku');
+  await newStudent({ displayName: 'Haru Mori', university });
+  await page.goto('/');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'New here? Create an account').click();
+  await expect(button(page, 'Create account')).toBeVisible();
+  await input(page, 'E-mail').fill(`${unique('worker')}@example.com`);
+  await input(page, 'Password').fill(PASSWORD);
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+
+  await page.getByRole('radio', { name: 'Working person' }).click();
+  await button(page, 'Save and continue').click();
+  await expect(input(page, 'Name')).toBeFocused();
+  await expectAccessible(page);
+  const profile = {
+    Name: 'Aiko Tanaka',
+    University: '早稲田大学',
+    'Graduation year': '２０１８',
+    Company: '青空商事',
+    'Job type': 'Sales',
+    'Year you joined': '2018',
+  };
+  for (const [label, text] of Object.entries(profile)) await input(page, label).fill(text);
+  await button(page, 'Industry: Choose').click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Trading' }).click();
+  await page.getByRole('checkbox', { name: /^I accept/ }).press('Space');
+  await button(page, 'Save and continue').click();
+
+  await expect(page).toHaveURL('/verification');
+  await button(page, 'Take photo: identity document').click();
+  await expect(page.getByText('No access to the camera or photos')).toBeVisible();
+  await expectAccessible(page);
+  for (const source of ['Choose a file: identity document', 'Choose photo: affiliation document']) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, source).click();
+    await (await chooser).setFiles(PICTURE);
+  }
+  await expect(page.getByRole('img', { name: /^Your \w+ document$/ })).toHaveCount(2);
+  await input(page, 'Legal name').fill('田中 愛子');
+  await expectAccessible(page);
+  await button(page, 'Send for review').click();
+  await expect(page.getByRole('heading', { name: 'Your documents are in review' })).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Go to Search').click();
+  await page.getByRole('searchbox').fill(university);
+  await page.getByRole('button', { name: new RegExp(`Haru Mori.*${university}`) }).click();
+  await expect(button(page, 'Send talk request')).toBeDisabled();
+  await expect(page.getByText('Verification pending')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('acceptance 10: a deleted account’s messages read "Withdrawn user"', async ({ page }) => {
+  const { student, worker, threadId } = await newTalk();
+
+  await openAs(page, student, '/my-page');
+  await button(page, 'Delete account').click();
+  await expect(button(page, 'Delete my account')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Delete my account').click();
+  await expectAccessible(page);
+  await button(page, 'Delete for good').click();
+  await expect(page).toHaveURL('/sign-in');
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+
+  await openAs(page, worker, `/threads/${threadId}`);
+  await expect(page.getByRole('heading', { name: 'Withdrawn user' })).toBeVisible();
+  await expect(page.getByText('Withdrawn user', { exact: true }).nth(1)).toBeVisible();
+  await expect(page.getByText('May I ask about your daily work?')).toHaveCount(0);
+});
+
+test('a pasted link survives signing in, a reload and Back', async ({ page }) => {
+  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+  await page.goto(`/people/${worker.id}`);
+  await input(page, 'E-mail').fill(student.email);
+  await input(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'Send talk request')).toBeEnabled();
+  await page.reload();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Find someone to ask' })).toBeVisible();
+});
+
+test('the browser’s Back asks before it loses an edit', async ({ page }) => {
+  await openAs(page, await newStudent(), '/my-page');
+  await button(page, 'Edit profile').click();
+  await input(page, 'Bio').fill('Half a thought');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(input(page, 'Bio')).toHaveValue('Half a thought');
+  await expect(page).toHaveURL('/edit-profile');
+
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/my-page');
+  await button(page, 'View profile').click();
+  await expect(page.getByText('Half a thought')).toBeVisible();
+});
+
+test('a suspended user reaches nothing but the notice', async ({ page }) => {
+  const student = await newStudent();
+  await suspend(student, 'Repeated insults');
+  await openAs(page, student, '/talks');
+  await expect(page).toHaveURL('/suspended');
+  await expect(page.getByText('Repeated insults')).toBeVisible();
+  await expectAccessible(page);
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`each account page opens from its link and is accessible in ${colorScheme} mode`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.goto('/reset-password?code=old');
+    await expect(button(page, 'Save and sign in')).toBeVisible();
+    await expectAccessible(page);
+    await openAs(page, await newWorker());
+    const headings = {
+      '/': 'Find someone to help',
+      '/my-page': 'My page',
+      '/edit-profile': 'Your work',
+      '/verification': 'You are verified',
+      '/blocked': 'You have blocked no one',
+      '/cards': 'No yellow cards',
+      '/password': 'Change password',
+      '/rules': 'Visits',
+      '/no-such-page': 'This page does not exist',
+    };
+    for (const [path, name] of Object.entries(headings)) {
+      await page.goto(path);
+      await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+      await expectAccessible(page);
+    }
+  });
+}

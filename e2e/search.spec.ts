@@ -1,0 +1,87 @@
+import { LIMITS } from '@alumni/contract';
+import { grantPremium, newStudent, newWorker, openAs, unique } from './account-steps';
+import { expect, expectAccessible, test } from './fixtures';
+import { button } from './talk-steps';
+
+test('Search scrolls on past its first page', async ({ page }) => {
+  const university = unique('Daigaku');
+  for (let made = 0; made <= LIMITS.pageSize; made++)
+    await newStudent({ displayName: `Student ${made}`, university });
+  const worker = await newWorker();
+  const { items } = await worker.api('searchPeople', { query: { university, limit: LIMITS.maxPageSize } });
+  await openAs(page, worker);
+  await page.getByRole('searchbox').fill(university);
+  await expect(button(page, 'Clear the search')).toBeVisible();
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText(items[LIMITS.pageSize].name, { exact: true })).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass();
+});
+
+test('the join-year filter asks a free user for Premium, and works for a member', async ({ page }) => {
+  const company = unique('Kaisha');
+  const [student] = await Promise.all([
+    newStudent(),
+    newWorker({ displayName: 'Aiko Early', company, joinYear: 2012 }),
+    newWorker({ displayName: 'Ken Late', company, joinYear: 2022 }),
+  ]);
+  await openAs(page, student);
+  await button(page, 'Filters').click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /Join year/ }).click();
+  await button(page, 'Not now').click();
+
+  await grantPremium(student);
+  await page.reload();
+  await page.getByRole('searchbox').fill(company);
+  await expect(page.getByText('Aiko Early')).toBeVisible();
+  await button(page, 'Filters').click();
+  await page.getByRole('textbox', { name: 'Join year' }).fill('22');
+  await button(page, 'Show results').click();
+  await expect(page.getByText(/four digits/)).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('textbox', { name: 'Join year' }).fill('２０２２年');
+  await button(page, 'Show results').click();
+  await expect(page.getByText('Ken Late')).toBeVisible();
+  await expect(page.getByText('Aiko Early')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('a profile can be reported and blocked, and is then gone', async ({ page }) => {
+  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+  await openAs(page, student, `/people/${worker.id}`);
+  await expect(page.getByText('Verified', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Report').click();
+  await page.getByRole('textbox', { name: 'What happened' }).fill('They asked for my address.');
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Send report').click();
+  await expect(page.getByText(/^Report sent/)).toBeVisible();
+
+  await button(page, 'Block').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Block' }).click();
+  await expect(page).toHaveURL('/');
+  await page.goto(`/people/${worker.id}`);
+  await expect(page.getByRole('heading', { name: 'This profile is not available.' })).toBeVisible();
+});
+
+test('Search keeps its list while offline, and recovers by itself', async ({ page, context }) => {
+  const company = unique('Kaisha');
+  const [student] = await Promise.all([newStudent(), newWorker({ company })]);
+  await openAs(page, student);
+  await page.getByRole('searchbox').fill(company);
+  await expect(page.getByRole('button', { name: /No reviews yet/ })).toHaveCount(1);
+  await context.setOffline(true);
+  await expect(page.getByText(/You are offline/)).toBeVisible();
+  await page.getByRole('button', { name: new RegExp(company) }).click();
+  await expect(page.getByRole('heading', { name: 'Not saved on this device' })).toBeVisible();
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  await expect(button(page, 'Send talk request')).toBeEnabled();
+});
