@@ -7,7 +7,8 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['apps/server/**/*.test.ts'],
+          include: ['apps/server/**/*.test.ts', 'apps/mobile/lib/**/*.test.ts'],
+          globalSetup: 'apps/server/test/global-setup.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,
           // A database takes seconds to boot, so the files in one worker share a server.

@@ -137,7 +137,7 @@ export const visitRoutes = {
   listUpcomingVisits: {
     method: 'GET',
     path: '/api/visits',
-    summary: 'The next 100 accepted visits, soonest first',
+    summary: 'Up to 100 accepted visits, soonest first: those ahead, and the last 30 days’ not yet completed',
     response: z.object({ items: z.array(visitSchema) }),
   },
   getVisitCalendar: {

@@ -1,6 +1,6 @@
 import type { Checker, Finding, Rule, Surface } from '@alumni/text-check';
 import { z } from 'zod';
-import { ApiError } from '../core/errors';
+import { ApiError, ERRORS, type ErrorCode } from '../core/errors';
 import { declaredText } from '../core/text';
 
 export const RULE_NAMES: Record<Rule, string> = {
@@ -20,6 +20,7 @@ export interface ScreenedField {
   /** The dotted path of the field. */
   field: string;
   text: string;
+  surface: Surface;
   finding: Finding & { rule: Rule };
 }
 
@@ -75,7 +76,7 @@ export function screenFields(schema: z.ZodType, value: unknown, checker: Checker
     const finding = checker.check(text, surface);
     if (finding.rule === null) continue;
     const list = finding.verdict === 'refuse' ? screening.refused : screening.flagged;
-    list.push({ field: path.join('.'), text, finding: { ...finding, rule: finding.rule } });
+    list.push({ field: path.join('.'), text, surface, finding: { ...finding, rule: finding.rule } });
   }
   return screening;
 }
@@ -84,7 +85,12 @@ function wordsOf({ text, finding }: ScreenedField): string[] {
   return [...new Set(finding.spans.map(([start, end]) => text.slice(start, end)))].slice(0, 5);
 }
 
+function codeOf({ surface, finding }: ScreenedField): ErrorCode {
+  return surface === 'visit' && finding.rule === 'unsafe_meeting' ? 'visit_private_place' : 'text_refused';
+}
+
 function explain(refused: ScreenedField): string {
+  if (codeOf(refused) === 'visit_private_place') return ERRORS.visit_private_place[1];
   const words = wordsOf(refused).map((word) => `“${word}”`);
   const rule = RULE_NAMES[refused.finding.rule];
   return `${rule} is against the community rules. Remove or reword ${words.join(', ')}.`;
@@ -94,7 +100,7 @@ function explain(refused: ScreenedField): string {
 export function refusalOf({ refused }: Screening): ApiError | null {
   const [first] = refused;
   if (!first) return null;
-  return new ApiError('text_refused', {
+  return new ApiError(codeOf(first), {
     message: explain(first),
     rule: first.finding.rule,
     words: wordsOf(first),

@@ -1,0 +1,73 @@
+import { ApiError } from '@alumni/contract';
+import { dictionary } from '@zxcvbn-ts/language-common';
+import { eq, sql } from 'drizzle-orm';
+import { HOUR, MINUTE, shifted } from '../../platform/clock';
+import { only } from '../../platform/database/queries';
+import { digest, hashPassword, passwordMatches } from '../../platform/secrets';
+import type { Reading } from '../../platform/work';
+import { signInAttempts } from './tables';
+
+const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
+
+/** Hashes a new password, or refuses a guessable one beside the given field. */
+export function acceptPassword(password: string, field: string): Promise<string> {
+  if (COMMON_PASSWORDS.has(password.toLowerCase()) || new Set(password).size < 3) {
+    throw ApiError.atField('invalid_input', field, 'This password is too common. Try a few unrelated words.');
+  }
+  return hashPassword(password);
+}
+
+async function countAttempt(
+  { db, now }: Reading,
+  key: string,
+  allowed: number,
+  period: number,
+): Promise<void> {
+  const endsAt = shifted(now, period);
+  const lapsed = sql`${signInAttempts.endsAt} <= ${now}`;
+  const tally = only(
+    await db
+      .insert(signInAttempts)
+      .values({ keyDigest: digest(key), attempts: 1, endsAt })
+      .onConflictDoUpdate({
+        target: signInAttempts.keyDigest,
+        set: {
+          attempts: sql`case when ${lapsed} then 1 else ${signInAttempts.attempts} + 1 end`,
+          endsAt: sql`case when ${lapsed} then ${endsAt} else ${signInAttempts.endsAt} end`,
+        },
+      })
+      .returning(),
+  );
+  if (tally.attempts > allowed) {
+    const minutes = Math.ceil((tally.endsAt.getTime() - now.getTime()) / MINUTE);
+    throw new ApiError('too_many_attempts', {
+      message: `Too many wrong passwords. Try again in ${minutes} min.`,
+    });
+  }
+}
+
+export interface Attempt {
+  /** Names the account, whether or not it exists. */
+  account: string;
+  address: string;
+  password: string;
+  storedHash: string | undefined;
+}
+
+/**
+ * Guesses are counted for each account and never for an address alone, which a whole campus may share.
+ * One address runs out long before the account does, so a stranger cannot lock its owner out.
+ * Call it outside a transaction, or a refusal would roll the count back.
+ */
+export async function checkPassword(
+  reading: Reading,
+  { account, address, password, storedHash }: Attempt,
+): Promise<boolean> {
+  const fromAddress = `${account} ${address}`;
+  await countAttempt(reading, fromAddress, 10, 15 * MINUTE);
+  await countAttempt(reading, account, 100, HOUR);
+  if (!(await passwordMatches(password, storedHash))) return false;
+  for (const key of [fromAddress, account])
+    await reading.db.delete(signInAttempts).where(eq(signInAttempts.keyDigest, digest(key)));
+  return true;
+}

@@ -1,0 +1,55 @@
+import { CLOSE_CODES } from '@alumni/contract';
+import { and, eq, isNull, or } from 'drizzle-orm';
+import { isAnyOf } from '../../platform/database/queries';
+import type { FileStore } from '../../platform/file-store';
+import { announceChange, type Work } from '../../platform/work';
+import { refreshReputation } from '../profiles/reputation';
+import { reviews } from '../reviews/tables';
+import { otherMember } from '../threads/membership';
+import { messages, threads } from '../threads/tables';
+import { changeMessages, lockThreads } from '../threads/writing';
+import { cancelOpenVisits } from '../visits/cancellation';
+import { lockUsers } from './locks';
+import { users } from './tables';
+
+/**
+ * Foreign keys erase whatever the user owns. This does the rest: what other people's threads
+ * and ratings must show afterwards, and the files on disk.
+ */
+export async function eraseAccount(work: Work, files: FileStore, userId: string): Promise<void> {
+  const { db } = work;
+  await lockUsers(work, userId);
+  const locked = await lockThreads(work, or(eq(threads.firstId, userId), eq(threads.secondId, userId)));
+  const threadIds = [...locked.keys()];
+  const partners = [...locked.values()].flatMap((thread) => otherMember(thread, userId) ?? []);
+  const reviewed = await db
+    .selectDistinct({ id: reviews.workerId })
+    .from(reviews)
+    .where(eq(reviews.studentId, userId));
+
+  await cancelOpenVisits(work, userId);
+  await db
+    .delete(threads)
+    .where(and(isAnyOf(threads.id, threadIds), or(isNull(threads.firstId), isNull(threads.secondId))));
+  await changeMessages(work, eq(messages.senderId, userId), {
+    senderId: null,
+    clientId: null,
+    kind: 'text',
+    text: '',
+    attachmentId: null,
+    visitId: null,
+    entrySheetId: null,
+    removed: false,
+  });
+  await changeMessages(work, and(isAnyOf(messages.threadId, threadIds), eq(messages.kind, 'visit')), {
+    kind: 'notice',
+    text: 'This visit is no longer available',
+    visitId: null,
+  });
+  await db.delete(users).where(eq(users.id, userId));
+  for (const worker of reviewed) await refreshReputation(work, worker.id);
+
+  announceChange(work, partners, 'threads');
+  work.announce({ kind: 'disconnect', userId, code: CLOSE_CODES.signedOut });
+  work.afterCommit(() => files.removeOwner(userId));
+}

@@ -1,0 +1,46 @@
+import { routes } from '@alumni/contract';
+import { eq } from 'drizzle-orm';
+import type { Feature } from '../../feature';
+import { announceChange } from '../../platform/work';
+import { relationTo } from '../requests/relation';
+import { saveProfile } from './saving';
+import { profiles } from './tables';
+import { ownProfileOf, personOf, shownBio } from './view';
+import { findVisibleProfile } from './visibility';
+
+export const people: Feature = {
+  routes(api, { files }) {
+    api.write(routes.saveProfile, async (work, { caller, body }) =>
+      ownProfileOf(await saveProfile(work, files, caller.id, body)),
+    );
+
+    api.handle(routes.getPerson, async (reading, { caller, params }) => {
+      const profile = await findVisibleProfile(reading, caller.id, params.id);
+      return {
+        ...personOf(profile),
+        bio: shownBio(profile),
+        relation: await relationTo(reading, caller, profile),
+      };
+    });
+  },
+
+  reportables: {
+    user: {
+      // Anyone may be reported, since the reporter may have blocked them first.
+      async find({ db }, id) {
+        const [profile] = await db.select().from(profiles).where(eq(profiles.userId, id));
+        if (!profile) return undefined;
+        const { displayName, university, company, jobType, bio } = profile;
+        return {
+          authorId: id,
+          text: [displayName, university, company, jobType, bio].filter(Boolean).join('\n'),
+        };
+      },
+      async setRemoved(work, id, textRemoved) {
+        await work.db.update(profiles).set({ textRemoved }).where(eq(profiles.userId, id));
+        announceChange(work, [id], 'account');
+        announceChange(work, 'everyone', 'people');
+      },
+    },
+  },
+};

@@ -1,0 +1,140 @@
+import {
+  type Industry,
+  id,
+  type Match,
+  matchKey,
+  type MatchReason,
+  type Page,
+  type Role,
+  type SearchQuery,
+} from '@alumni/contract';
+import {
+  and,
+  arrayContains,
+  arrayOverlaps,
+  desc,
+  eq,
+  gt,
+  inArray,
+  ne,
+  not,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../platform/paging';
+import type { Reading } from '../../platform/work';
+import { type ProfileRow, profiles } from '../profiles/tables';
+import { personOf } from '../profiles/view';
+import { blockedBetween, isSuspended } from '../safety/standing';
+import { industryTerm, pairTerms, TEXT_FILTERS } from './keys';
+
+/** Best match first. Within a tier the stored rank decides, so an index gives each one in order. */
+const TIERS = [
+  { industry: true, university: true },
+  { industry: true, university: false },
+  { industry: false, university: true },
+  { industry: false, university: false },
+] as const;
+type Tier = (typeof TIERS)[number];
+
+const HIGH_RATING = 4;
+
+const smallNumber = z
+  .string()
+  .regex(/^-?\d{1,6}$/)
+  .transform(Number);
+const position = z.tuple([smallNumber, smallNumber, id]);
+
+function inIndustries(role: Role, industries: Industry[]): SQL {
+  if (industries.length === 0) return sql`false`;
+  return role === 'worker'
+    ? inArray(profiles.industry, industries)
+    : arrayOverlaps(profiles.searchTerms, industries.map(industryTerm));
+}
+
+function textFilters(query: SearchQuery): SQL[] {
+  return TEXT_FILTERS.flatMap((field) => {
+    const key = matchKey(query[field] ?? '');
+    if (!key) return [];
+    const terms = pairTerms(field, key);
+    // The pairs narrow by index; only strpos shows that they stand together.
+    const contains = sql`strpos(${profiles[`${field}Key`]}, ${key}) > 0`;
+    return terms.length > 0 ? [arrayContains(profiles.searchTerms, terms), contains] : [contains];
+  });
+}
+
+function filtersOf(query: SearchQuery, role: Role): SQL | undefined {
+  const { industry, joinYear, minRating, repliesFast } = query;
+  return and(
+    eq(profiles.role, role),
+    role === 'worker' ? eq(profiles.verifyStatus, 'approved') : undefined,
+    industry && inIndustries(role, [industry]),
+    ...textFilters(query),
+    joinYear ? eq(profiles.joinYear, joinYear) : undefined,
+    // Compared as the card shows it, where 3.95 is 4.0.
+    minRating
+      ? and(
+          gt(profiles.reviewCount, 0),
+          sql`${profiles.starSum} * 20 >= ${profiles.reviewCount} * ${minRating * 20 - 1}`,
+        )
+      : undefined,
+    repliesFast ? eq(profiles.repliesFast, true) : undefined,
+  );
+}
+
+function matchOf(profile: ProfileRow, tier: Tier): Match {
+  const person = personOf(profile);
+  const holds: [MatchReason, boolean][] = [
+    ['wished_industry', tier.industry],
+    ['same_university', tier.university],
+    ['highly_rated', (person.rating.average ?? 0) >= HIGH_RATING],
+    ['replies_fast', person.repliesFast],
+  ];
+  const reasons = holds.filter(([, held]) => held).map(([reason]) => reason);
+  return { ...person, reasons: reasons.length > 0 ? reasons : ['other_field'] };
+}
+
+export async function findMatches(
+  { db, now }: Reading,
+  viewer: ProfileRow,
+  query: SearchQuery,
+): Promise<Page<Match>> {
+  const role = query.role ?? (viewer.role === 'student' ? 'worker' : 'student');
+  const wished = inIndustries(role, viewer.industry ? [viewer.industry] : viewer.industries);
+  const sameUniversity = eq(profiles.universityKey, viewer.universityKey);
+  const candidates = and(
+    filtersOf(query, role),
+    ne(profiles.userId, viewer.userId),
+    not(isSuspended(profiles.userId, now)),
+    not(blockedBetween(profiles.userId, viewer.userId)),
+  );
+  const after = readCursor(position, query.cursor);
+
+  const rows: { index: number; tier: Tier; profile: ProfileRow }[] = [];
+  for (const [index, tier] of TIERS.entries()) {
+    if (index < (after?.[0] ?? 0) || rows.length > query.limit) continue;
+    const inTier = await db
+      .select()
+      .from(profiles)
+      .where(
+        and(
+          candidates,
+          tier.industry ? wished : not(wished),
+          tier.university ? sameUniversity : not(sameUniversity),
+          after?.[0] === index
+            ? sql`(${profiles.rank}, ${profiles.userId}) < (${after[1]}::int, ${after[2]}::uuid)`
+            : undefined,
+        ),
+      )
+      .orderBy(desc(profiles.rank), desc(profiles.userId))
+      .limit(query.limit + 1 - rows.length);
+    rows.push(...inTier.map((profile) => ({ index, tier, profile })));
+  }
+  return toPage(
+    rows,
+    query.limit,
+    ({ index, profile }) => [index, profile.rank, profile.userId],
+    ({ profile, tier }) => matchOf(profile, tier),
+  );
+}

@@ -1,0 +1,46 @@
+import type { Logger } from 'pino';
+import { Batcher } from '../../platform/batcher';
+import type { BusEvent } from '../../platform/bus';
+import { isAnyOf } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/types';
+import type { Sockets } from '../../platform/sockets';
+import { messages } from './tables';
+import { viewMessages } from './view';
+
+type Elsewhere = Extract<BusEvent, { kind: 'message_elsewhere' }>;
+
+const MAX_BATCH = 500;
+
+/** Passes messages that another process committed to the sockets on this one, in order. */
+export function relayMessagesFromElsewhere(
+  db: Db,
+  sockets: Sockets,
+  log: Logger,
+): (event: Elsewhere) => void {
+  const queue = new Batcher<Elsewhere, null>(MAX_BATCH, async (events) => {
+    try {
+      const rows = await db
+        .select()
+        .from(messages)
+        .where(
+          isAnyOf(
+            messages.id,
+            events.map(({ messageId }) => messageId),
+          ),
+        );
+      const byId = new Map((await viewMessages(db, rows)).map((message) => [message.id, message]));
+      for (const { to, messageId } of events) {
+        const message = byId.get(messageId);
+        if (message) sockets.apply({ kind: 'frame', to, frame: { type: 'message', message } });
+      }
+    } catch (err) {
+      log.error({ err }, 'Could not relay messages');
+      sockets.askAllToReconnect();
+    }
+    return events.map(() => null);
+  });
+
+  return (event) => {
+    if (event.to.some((userId) => sockets.has(userId))) void queue.add(event);
+  };
+}

@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import type { Message } from '@alumni/contract';
+import { type SQL, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { isAnyOf, only, recordset } from '../../platform/database/queries';
+import type { Work } from '../../platform/work';
+import { inOrder, membersOf, threadBetween } from './membership';
+import { type MessageRow, messages, type ThreadRow, threads } from './tables';
+import { viewMessages } from './view';
+
+/** Threads by id, whose row locks this transaction holds. */
+export type LockedThreads = Map<string, ThreadRow>;
+
+export type Draft = Pick<MessageRow, 'threadId' | 'senderId' | 'kind' | 'text'> &
+  Partial<Pick<MessageRow, 'clientId' | 'attachmentId' | 'visitId' | 'entrySheetId'>>;
+
+export async function lockThreads({ db }: Work, which: SQL | undefined): Promise<LockedThreads> {
+  const rows = await db.select().from(threads).where(which).orderBy(threads.id).for('no key update');
+  return new Map(rows.map((thread) => [thread.id, thread]));
+}
+
+function lockedThread(locked: LockedThreads, threadId: string): ThreadRow {
+  const thread = locked.get(threadId);
+  if (!thread) throw new Error('A thread must be locked before it is written to.');
+  return thread;
+}
+
+/** The thread's next stamp: now, unless that would not be later than the last. */
+function tick(thread: ThreadRow, now: Date): Date {
+  thread.clock = new Date(Math.max(now.getTime(), thread.clock.getTime() + 1));
+  return thread.clock;
+}
+
+function saveClocks(locked: LockedThreads): SQL {
+  const clocks = [...locked.values()].map(({ id, clock, lastMessageAt }) => ({
+    id,
+    clock,
+    last: lastMessageAt,
+  }));
+  return sql`update ${threads} set clock = c.clock, last_message_at = c.last
+    from ${recordset(clocks)} as c(id uuid, clock timestamptz, last timestamptz)
+    where ${threads.id} = c.id and ${isAnyOf(threads.id, [...locked.keys()])}`;
+}
+
+async function announce(work: Work, locked: LockedThreads, rows: MessageRow[]): Promise<Message[]> {
+  const viewed = await viewMessages(work.db, rows);
+  for (const message of viewed) {
+    const { id: messageId, threadId, changedAt } = message;
+    const to = membersOf(lockedThread(locked, threadId));
+    work.announce({
+      kind: 'frame',
+      to,
+      frame: message.removed
+        ? { type: 'removed', threadId, messageId, changedAt }
+        : { type: 'message', message },
+    });
+  }
+  return viewed;
+}
+
+/** The one way that messages are written. It applies no rule: what users send goes through `deliver`. */
+export async function appendMessages(work: Work, locked: LockedThreads, drafts: Draft[]): Promise<Message[]> {
+  if (drafts.length === 0) return [];
+  const rows = drafts.map((draft): MessageRow => {
+    const thread = lockedThread(locked, draft.threadId);
+    const sentAt = (thread.lastMessageAt = tick(thread, work.now));
+    return {
+      clientId: null,
+      attachmentId: null,
+      visitId: null,
+      entrySheetId: null,
+      ...draft,
+      id: randomUUID(),
+      removed: false,
+      sentAt,
+      changedAt: sentAt,
+    };
+  });
+  await work.db.execute(sql`
+    with clocks as (${saveClocks(locked)})
+    insert into ${messages} (id, thread_id, sender_id, client_id, kind, text, attachment_id, visit_id, entry_sheet_id, sent_at, changed_at)
+    select m.*, m."sentAt" from ${recordset(rows)} as m(
+      id uuid, "threadId" uuid, "senderId" uuid, "clientId" text, kind text, text text,
+      "attachmentId" uuid, "visitId" uuid, "entrySheetId" uuid, "sentAt" timestamptz)`);
+  return announce(work, locked, rows);
+}
+
+/** Adds a line in the service's own words, such as "Visit accepted". */
+export async function appendNotice(
+  work: Work,
+  threadId: string,
+  causedBy: string | null,
+  text: string,
+): Promise<void> {
+  const locked = await lockThreads(work, isAnyOf(threads.id, [threadId]));
+  await appendMessages(work, locked, [{ threadId, senderId: causedBy, kind: 'notice', text }]);
+}
+
+/**
+ * Changes messages and stamps each from its thread's clock, so that both members get it, live or on catching up.
+ * With no change given, it resends cards whose visit or entry sheet has changed.
+ */
+export async function changeMessages(
+  work: Work,
+  which: SQL | undefined,
+  change: PgUpdateSetSource<typeof messages> = {},
+): Promise<void> {
+  const { db, now } = work;
+  const targets = await db
+    .select({ id: messages.id, threadId: messages.threadId })
+    .from(messages)
+    .where(which)
+    .orderBy(messages.sentAt);
+  if (targets.length === 0) return;
+  const locked = await lockThreads(
+    work,
+    isAnyOf(threads.id, [...new Set(targets.map(({ threadId }) => threadId))]),
+  );
+  const stamps = targets.map(({ id, threadId }) => ({
+    stamped: id,
+    at: tick(lockedThread(locked, threadId), now),
+  }));
+  const rows = await db
+    .update(messages)
+    .set({ ...change, changedAt: sql`s.at` })
+    .from(sql`${recordset(stamps)} as s(stamped uuid, at timestamptz)`)
+    .where(sql`${messages.id} = s.stamped`)
+    .returning();
+  await db.execute(saveClocks(locked));
+  await announce(work, locked, rows);
+}
+
+/** The pair's thread, locked, and made if they have none. Both users must be locked. */
+export async function openThread(
+  work: Work,
+  one: string,
+  other: string,
+): Promise<{ threadId: string; locked: LockedThreads }> {
+  const [firstId, secondId] = inOrder(one, other);
+  const start = new Date(work.now.getTime() - 1);
+  await work.db
+    .insert(threads)
+    .values({
+      firstId,
+      secondId,
+      firstReadAt: start,
+      secondReadAt: start,
+      clock: start,
+      lastMessageAt: start,
+    })
+    .onConflictDoNothing();
+  const locked = await lockThreads(work, threadBetween(one, other));
+  return { threadId: only([...locked.keys()]), locked };
+}

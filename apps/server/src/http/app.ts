@@ -1,0 +1,108 @@
+import { ApiError, LIMITS } from '@alumni/contract';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { version } from '../../../../package.json';
+import { FEATURES } from '../features';
+import type { Services } from '../services';
+import { createApi } from './api';
+import { toApiError } from './errors';
+import { servePages } from './pages';
+import { serveSocket } from './socket';
+
+// Before they sign in, a whole campus may share one address.
+const SHARED_ADDRESS_FACTOR = 5;
+
+function sendError(failure: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const error = toApiError(failure, request.log);
+  void reply.code(error.status).type('application/json').send(error.body);
+}
+
+function useContractSchemas(app: FastifyInstance): void {
+  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (given) => {
+    const { data, error } = schema.safeParse(given ?? {});
+    return error ? { error: ApiError.fromIssues(error.issues) } : { value: data };
+  });
+  // Many clients label an empty body as JSON, which the stock parser refuses.
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : void parseJson(request, body, done),
+  );
+}
+
+async function addGuards(app: FastifyInstance, { config }: Services): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        frameSrc: ['blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        // A server on the local network has no TLS.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  // Sessions are bearer tokens and never cookies, so another origin gains nothing by calling.
+  await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
+  await app.register(rateLimit, {
+    timeWindow: '1 minute',
+    cache: 100_000,
+    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    max: (request) => config.rateLimit * (request.caller ? 1 : SHARED_ADDRESS_FACTOR),
+    errorResponseBuilder: () => new ApiError('too_many_attempts'),
+  });
+}
+
+/** The whole HTTP and socket interface, not yet listening. `beforeRoutes` may add hooks that every route passes. */
+export async function buildApp(
+  services: Services,
+  beforeRoutes?: (app: FastifyInstance) => void,
+): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: services.config.logLevel !== 'debug',
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: LIMITS.transferTimeoutMs,
+    trustProxy: services.config.trustProxy ?? false,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  useContractSchemas(app);
+
+  await app.register(websocket, {
+    options: { maxPayload: LIMITS.frameBytes },
+    preClose: () => services.sockets.askAllToReconnect(),
+  });
+  await addGuards(app, services);
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.fileBytes, files: 2, fields: 10, fieldSize: 4096 },
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Alumni Match', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  beforeRoutes?.(app);
+  const api = createApi(app, services);
+  for (const feature of FEATURES) feature.routes(api, services);
+  serveSocket(app, services);
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await servePages(app);
+  return app;
+}

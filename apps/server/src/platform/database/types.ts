@@ -1,0 +1,28 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+interface Rows<Row> {
+  rows: Row[];
+}
+
+interface RowsResult extends PgQueryResultHKT {
+  type: Rows<this['row']>;
+}
+
+/** A connection or a transaction, on either database. */
+export type Db = PgDatabase<RowsResult>;
+
+export interface Listener {
+  onPayload(payload: string): void;
+  /** The connection was lost and is back, so payloads may have been missed. */
+  onResume(): void;
+}
+
+export interface Database {
+  kind: 'embedded' | 'postgres';
+  db: Db;
+  /** Present where other processes may share the database. */
+  listen?(channel: string, listener: Listener): Promise<void>;
+  /** Runs the task unless another process is running one of the same name. */
+  runAlone(name: string, task: () => Promise<void>): Promise<void>;
+  close(): Promise<void>;
+}

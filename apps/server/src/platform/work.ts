@@ -1,0 +1,61 @@
+import type { Topic } from '@alumni/contract';
+import type { Bus, BusEvent } from './bus';
+import type { Clock } from './clock';
+import type { Db } from './database/types';
+
+/** What a query needs. A `Work` is one too. */
+export interface Reading {
+  db: Db;
+  now: Date;
+}
+
+/** One transaction, and what is to happen once it commits. */
+export interface Work extends Reading {
+  announce(event: BusEvent): void;
+  afterCommit(task: () => Promise<void>): void;
+}
+
+/** The task is run again after a deadlock, so anything outside the database belongs in `afterCommit`. */
+export type Transact = <Result>(task: (work: Work) => Promise<Result>) => Promise<Result>;
+
+const ATTEMPTS = 3;
+
+function isDeadlock(error: unknown): boolean {
+  return error instanceof Error && (('code' in error && error.code === '40P01') || isDeadlock(error.cause));
+}
+
+export function createTransact(
+  db: Db,
+  bus: Bus,
+  clock: Clock,
+  onLateFailure: (error: unknown) => void,
+): Transact {
+  return async (task) => {
+    for (let attempt = 1; ; attempt++) {
+      const events: BusEvent[] = [];
+      const followUps: (() => Promise<void>)[] = [];
+      try {
+        const result = await db.transaction(async (transaction) => {
+          const outcome = await task({
+            db: transaction,
+            now: clock.now(),
+            announce: (event) => events.push(event),
+            afterCommit: (followUp) => followUps.push(followUp),
+          });
+          await bus.tellOtherProcesses(transaction, events);
+          return outcome;
+        });
+        if (events.length > 0) bus.emit('events', events);
+        for (const followUp of followUps) await followUp().catch(onLateFailure);
+        return result;
+      } catch (error) {
+        if (attempt === ATTEMPTS || !isDeadlock(error)) throw error;
+      }
+    }
+  };
+}
+
+/** Tells these users' apps to fetch something again. */
+export function announceChange(work: Work, to: readonly string[] | 'everyone', ...topics: Topic[]): void {
+  for (const topic of topics) work.announce({ kind: 'frame', to, frame: { type: 'changed', topic } });
+}
