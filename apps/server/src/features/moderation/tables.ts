@@ -1,5 +1,6 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
 
 export const moderators = pgTable('moderators', {
   id: primaryId(),
@@ -17,3 +18,23 @@ export const moderatorSessions = pgTable('moderator_sessions', {
   tokenDigest: text().notNull().unique(),
   endsAt: instant().notNull(),
 });
+
+/** The codes printed at each start until the first moderator exists. */
+export const setupCodes = pgTable('setup_codes', { codeDigest: text().primaryKey() });
+
+export type LoggedAction = 'open_document' | 'approve' | 'reject' | 'grant_recruiter' | 'revoke_recruiter';
+
+/** Who read or did what, to whom. It holds no text, and loses its subject when they leave. */
+export const moderationLog = pgTable(
+  'moderation_log',
+  {
+    id: primaryId(),
+    moderatorId: uuid()
+      .notNull()
+      .references(() => moderators.id),
+    action: text().$type<LoggedAction>().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    at: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);

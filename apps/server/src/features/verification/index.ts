@@ -40,15 +40,13 @@ export const verification: Feature = {
             .values({ userId: caller.id, legalName: fields.legalName, submittedAt: now })
             .returning(),
         );
-        await db
-          .insert(documents)
-          .values(
-            DOCUMENT_KINDS.map((kind, index) => ({
-              submissionId: id,
-              kind,
-              fileId: only(stored.slice(index)).id,
-            })),
-          );
+        await db.insert(documents).values(
+          DOCUMENT_KINDS.map((kind, index) => ({
+            submissionId: id,
+            kind,
+            fileId: only(stored.slice(index)).id,
+          })),
+        );
         const pending = {
           verifyStatus: 'pending',
           verifyReason: null,

@@ -1,3 +1,0 @@
-import type { RouteTable } from '../core/route';
-
-export const premiumRoutes = {} as const satisfies RouteTable;

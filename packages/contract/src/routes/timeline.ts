@@ -1,3 +1,0 @@
-import type { RouteTable } from '../core/route';
-
-export const timelineRoutes = {} as const satisfies RouteTable;
