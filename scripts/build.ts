@@ -65,9 +65,9 @@ const BUILDERS: Record<string, (folder: string) => Promise<void>> = {
   },
 
   async mobile(folder) {
-    execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
+    execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--clear'], {
       cwd: folder,
-      // The web build talks to the server that serves it.
+      // The web build talks to the server that serves it, and --clear drops any address cached for a phone.
       env: { ...process.env, ...EXPO_OFFLINE, NODE_ENV: 'production', EXPO_PUBLIC_API_BASE_URL: '' },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
