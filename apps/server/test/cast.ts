@@ -1,14 +1,8 @@
-import {
-  createApiClient,
-  DOCUMENT_KINDS,
-  routes,
-  type Employment,
-  type RouteName,
-  type VerifyStatus,
-} from '@alumni/contract';
-import type { Member } from './talk-scenes';
+import { DOCUMENT_KINDS, type Employment, type RouteName, type VerifyStatus } from '@alumni/contract';
+import { asMember, type Member } from './talk-scenes';
+import { unique as uniqueLetters, World } from './world';
 
-export const PASSWORD = 'purple tram at noon';
+export { PASSWORD } from './world';
 
 const ONE_PIXEL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
@@ -17,34 +11,13 @@ const ONE_PIXEL_PNG = Buffer.from(
 
 /** Tests share one server, so what they search for must be their own. Letters only, lest it read as a number. */
 export function unique(stem: string) {
-  return (
-    stem +
-    crypto
-      .randomUUID()
-      .slice(-12)
-      .replace(/\d/g, (digit) => 'ghjkmnpqrt'[digit])
-  );
+  return stem + uniqueLetters();
 }
 
 /** Makes users through the API of a running fake, and works its switchboard for what only a moderator or time can do. */
 export function castOn(origin: () => string) {
-  async function backstage(action: string, body: object) {
-    const response = await fetch(`${origin()}/fake/${action}`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    });
-    if (!response.ok) throw new Error(`The fake answered ${response.status} to "${action}".`);
-  }
-
-  async function newAccount() {
-    let token: string | null = null;
-    const api = createApiClient(routes, { baseUrl: origin(), token: () => token });
-    const email = `${unique('user')}@example.com`;
-    const session = await api('register', { body: { email, password: PASSWORD } });
-    token = session.token;
-    return { id: session.account.id, token, email, api };
-  }
+  const world = () => new World(origin());
+  const newAccount = async () => asMember(await world().account());
 
   async function newStudent(profile: object = {}) {
     const user = await newAccount();
@@ -73,8 +46,7 @@ export function castOn(origin: () => string) {
     form.append('legalName', displayName);
     for (const kind of DOCUMENT_KINDS) form.append(kind, new Blob([ONE_PIXEL_PNG]), `${kind}.png`);
     await user.api('submitVerification', { form });
-    if (verifyStatus === 'approved')
-      await backstage('decide', { id: user.id, decision: { approve: true, recruiter: false } });
+    if (verifyStatus === 'approved') await world().decide(user, { approve: true, recruiter: false });
     return user;
   }
 
@@ -90,12 +62,11 @@ export function castOn(origin: () => string) {
     newStudent,
     newWorker,
     newTalk,
-    reject: ({ id }: Member, reason: string) =>
-      backstage('decide', { id, decision: { approve: false, reason } }),
-    suspend: ({ id }: Member, reason: string) => backstage('suspend', { id, reason }),
-    grantPremium: ({ id }: Member) => backstage('premium', { id }),
+    reject: (worker: Member, reason: string) => world().decide(worker, { approve: false, reason }),
+    suspend: (user: Member, reason: string) => world().suspend(user, reason),
+    grantPremium: (user: Member) => world().makePremium(user),
     /** This user's next call to the route gets a server error. */
-    failOnce: ({ token }: Member, route: RouteName) => backstage('fail', { token, route }),
-    advance: (milliseconds: number) => backstage('advance', { milliseconds }),
+    failOnce: ({ id }: Member, route: RouteName) => world().setFault({ route, userId: id, fail: 'before' }),
+    advance: (milliseconds: number) => world().advance({ milliseconds }),
   };
 }

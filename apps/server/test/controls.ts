@@ -4,8 +4,13 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { users } from '../src/features/accounts/tables';
 import { profiles } from '../src/features/profiles/tables';
+import { suspensions } from '../src/features/safety/tables';
+import { type Decision, decideVerification } from '../src/features/verification/decisions';
+import { submissions } from '../src/features/verification/tables';
 import { runJobs } from '../src/jobs';
 import { type Clock, DAY, shifted } from '../src/platform/clock';
+import { found } from '../src/platform/database/queries';
+import { announceChange } from '../src/platform/work';
 import type { Services } from '../src/services';
 import type { Fault } from './world';
 
@@ -66,6 +71,25 @@ export function addControls(app: FastifyInstance, services: Services, clock: Mov
       .update(profiles)
       .set({ verifyStatus: 'approved', isRecruiter: body.recruiter })
       .where(eq(profiles.userId, body.userId));
+    return {};
+  });
+
+  app.post<{ Body: { userId: string; decision: Decision } }>('/test/decide', async ({ body }) => {
+    await services.transact(async (work) => {
+      const { id } = found(
+        await work.db.select().from(submissions).where(eq(submissions.userId, body.userId)),
+        'This worker has sent no documents.',
+      );
+      await decideVerification(work, id, body.decision);
+    });
+    return {};
+  });
+
+  app.post<{ Body: { userId: string; reason: string } }>('/test/suspend', async ({ body }) => {
+    await services.transact(async (work) => {
+      await work.db.insert(suspensions).values({ ...body, until: shifted(work.now, 30 * DAY) });
+      announceChange(work, [body.userId], 'account');
+    });
     return {};
   });
 

@@ -1,4 +1,5 @@
 import type { ApiClient, Routes } from '@alumni/contract';
+import type { Actor, World as Harness } from './world';
 
 export interface Member {
   id: string;
@@ -17,6 +18,24 @@ export interface World {
   talk(company?: string): Promise<{ student: Member; worker: Member; threadId: string }>;
   /** Moves the server's clock forward. */
   advance(milliseconds: number): Promise<unknown>;
+}
+
+export function asMember({ call, ...actor }: Actor) {
+  return { ...actor, api: call };
+}
+
+/** The harness, in the shape that the tests of talks use. */
+export function talkWorld(harness: Harness): World {
+  return {
+    origin: harness.url,
+    student: async () => asMember(await harness.student()),
+    worker: async (company) => asMember(await harness.worker({ company })),
+    async talk(company) {
+      const { student, worker, threadId } = await harness.talk({ worker: await harness.worker({ company }) });
+      return { student: asMember(student), worker: asMember(worker), threadId };
+    },
+    advance: (milliseconds) => harness.advance({ milliseconds }),
+  };
 }
 
 const TWO_DAYS = 48 * 3_600_000;

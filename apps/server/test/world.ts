@@ -10,6 +10,7 @@ import {
 } from '@alumni/contract';
 import axios from 'axios';
 import { DateTime } from 'luxon';
+import type { Decision } from '../src/features/verification/decisions';
 
 export const PASSWORD = 'plum-harbour-lantern';
 
@@ -107,8 +108,18 @@ export class World {
     return worker;
   }
 
+  /** A moderator's decision on the documents that this worker has sent. */
+  async decide(worker: Pick<Actor, 'id'>, decision: Decision) {
+    await this.control('decide', { userId: worker.id, decision });
+  }
+
+  /** For thirty days. */
+  async suspend(actor: Pick<Actor, 'id'>, reason: string) {
+    await this.control('suspend', { userId: actor.id, reason });
+  }
+
   /** Thirty days of premium, with no points and no subscription behind it. */
-  async makePremium(actor: Actor) {
+  async makePremium(actor: Pick<Actor, 'id'>) {
     await this.control('premium', { userId: actor.id });
   }
 
@@ -163,8 +174,10 @@ export class World {
   }
 
   /** Moves the server's clock on, for everyone on it, and runs the jobs that fall due each minute. */
-  async advance({ days = 0, hours = 0, minutes = 0 }) {
-    await this.control('clock', { milliseconds: ((days * 24 + hours) * 60 + minutes) * 60_000 });
+  async advance({ days = 0, hours = 0, minutes = 0, milliseconds = 0 }) {
+    await this.control('clock', {
+      milliseconds: ((days * 24 + hours) * 60 + minutes) * 60_000 + milliseconds,
+    });
   }
 
   async setFault(fault: Fault) {

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { sharedServer } from '../../../server/test/server';
+import { talkWorld } from '../../../server/test/talk-scenes';
 import { memoryStorage } from '../../test/talks/model-thread';
-import { world } from '../../test/support/world';
 import { webSocketTo } from './live-socket';
 import { TalkClient } from './talk-client';
 import { canSend } from './talk-store';
@@ -11,6 +12,7 @@ import { canSend } from './talk-store';
 const PATIENCE = { timeout: 30_000, interval: 5 };
 
 test('with sockets cut at random, both phones end with each message once and in order', async () => {
+  const world = talkWorld((await sharedServer()).world);
   const { student, worker, threadId } = await world.talk();
   const phones = [student, worker].map(({ id, token, api }) => {
     const line = { socket: undefined as WebSocket | undefined };
