@@ -6,6 +6,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
   type FastifyReply,
@@ -29,7 +30,7 @@ function sendError(failure: unknown, request: FastifyRequest, reply: FastifyRepl
   void reply.code(error.status).type('application/json').send(error.body);
 }
 
-function useContractSchemas(app: FastifyInstance): void {
+function applyContractSchemas(app: FastifyInstance): void {
   app.setSerializerCompiler(serializerCompiler);
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (given) => {
     const { data, error } = schema.safeParse(given ?? {});
@@ -73,14 +74,14 @@ export async function buildApp(
 ): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: services.config.logLevel !== 'debug',
+    logController: new LogController({ disableRequestLogging: services.config.logLevel !== 'debug' }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: LIMITS.transferTimeoutMs,
     trustProxy: services.config.trustProxy ?? false,
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
-  useContractSchemas(app);
+  applyContractSchemas(app);
 
   await app.register(websocket, {
     options: { maxPayload: LIMITS.frameBytes },

@@ -116,7 +116,7 @@ export const accounts: Feature = {
     {
       name: 'forget lapsed sessions, resets and attempts',
       every: 'night',
-      async run({ db, clock }) {
+      run: async ({ db, clock }) => {
         for (const table of [sessions, passwordResets, signInAttempts])
           await db.delete(table).where(lte(table.endsAt, clock.now()));
       },
