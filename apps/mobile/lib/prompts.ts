@@ -5,7 +5,8 @@ export interface Question {
   message?: string;
   /** Names the act: "Block", not "OK". */
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for a notice, which has nothing to decline. */
+  cancelLabel?: string | null;
   danger?: boolean;
 }
 
@@ -32,6 +33,11 @@ export function confirm(question: Question): Promise<boolean> {
     };
     usePrompts.setState({ question: { ...question, answer } });
   });
+}
+
+/** Explains something in a dialog with one button. */
+export function inform(title: string, message: string): void {
+  void confirm({ title, message, confirmLabel: 'OK', cancelLabel: null });
 }
 
 export function showToast(message: string, options: Partial<Omit<Toast, 'message'>> = {}): void {

@@ -1,13 +1,6 @@
-import { router } from 'expo-router';
-import { confirm } from '@/lib/prompts';
+import { inform } from '@/lib/prompts';
 
-/** Says why something needs Premium, and offers to show it. */
+/** Says why something needs Premium, and that it cannot be bought yet. */
 export function promptForPremium(why: string): void {
-  const question = {
-    title: 'This needs Premium',
-    message: why,
-    confirmLabel: 'See Premium',
-    cancelLabel: 'Not now',
-  };
-  void confirm(question).then((agreed) => agreed && router.push('/premium'));
+  inform('This needs Premium', `${why} Premium is not on sale yet.`);
 }

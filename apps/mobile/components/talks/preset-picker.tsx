@@ -6,20 +6,21 @@ import { askToNotify } from '@/hooks/talks/use-alerts';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
-import { confirm, showToast } from '@/lib/prompts';
+import { confirm, inform, showToast } from '@/lib/prompts';
 import { REQUEST_ROUTES } from '@/lib/talks/stale-routes';
 import { PersonLine } from './person-line';
 
-/** Asks whether to pay for a request beyond the day's free ones. With no points, it offers Premium instead. */
+/** Asks whether to pay for a request beyond the day's free ones. With no points, it says when more come. */
 async function agreesToPay(points: number): Promise<boolean> {
   const title = `You have used today’s ${LIMITS.requestsPerDay} requests`;
   if (points >= LIMITS.extraRequestPoints) {
     const message = `Send this one for ${LIMITS.extraRequestPoints} point? You have ${points}.`;
     return confirm({ title, message, confirmLabel: `Use ${LIMITS.extraRequestPoints} point` });
   }
-  const message = `You get more at midnight. Premium adds ${LIMITS.monthlyPoints} points a month, and a point buys one extra request.`;
-  if (await confirm({ title, message, confirmLabel: 'See Premium', cancelLabel: 'Not now' }))
-    router.push('/premium');
+  inform(
+    title,
+    'You get more at midnight. Extra requests need points from Premium, which is not on sale yet.',
+  );
   return false;
 }
 

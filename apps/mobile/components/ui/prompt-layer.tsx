@@ -59,12 +59,14 @@ function ConfirmDialog(): ReactElement | null {
           <Text variant="section">{title}</Text>
           {message && <Text ink="quiet">{message}</Text>}
           <View style={styles.answers}>
-            <Button
-              variant="outlined"
-              label={cancelLabel}
-              onPress={() => answer(false)}
-              style={styles.answer}
-            />
+            {cancelLabel && (
+              <Button
+                variant="outlined"
+                label={cancelLabel}
+                onPress={() => answer(false)}
+                style={styles.answer}
+              />
+            )}
             <Button danger={danger} label={confirmLabel} onPress={() => answer(true)} style={styles.answer} />
           </View>
         </Card>

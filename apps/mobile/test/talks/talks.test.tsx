@@ -41,7 +41,7 @@ test('a request is sent from the picker and shows as waiting', async () => {
   expect((await worker.api('listRequests')).items).toMatchObject([{ presetId: 2, state: 'pending' }]);
 });
 
-test('past the day’s limit and with no points, the picker offers Premium and sends nothing', async () => {
+test('past the day’s limit and with no points, the picker explains the limit and sends nothing', async () => {
   const student = await world.student();
   for (let sent = 0; sent < 5; sent++) {
     await student.api('sendRequest', { body: { toId: (await world.worker()).id, presetId: 1 } });
@@ -52,7 +52,8 @@ test('past the day’s limit and with no points, the picker offers Premium and s
   await press('May I ask about your daily work?', 'radio');
   await press('Send request');
   await see('You have used today’s 5 requests');
-  await press('Not now');
+  await see(/not on sale yet/);
+  await press('OK');
   expect((await worker.api('listRequests')).items).toEqual([]);
 });
 
