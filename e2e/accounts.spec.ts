@@ -1,22 +1,19 @@
-import { newStudent, newTalk, newWorker, openAs, PASSWORD, suspend, unique } from './account-steps';
-import { expect, expectAccessible, test } from './fixtures';
-import { button } from './talk-steps';
-
-const PICTURE = 'apps/mobile/assets/logo.png';
-
-const input = (page, name: string) => page.getByRole('textbox', { name, exact: true });
+import { PASSWORD, unique } from '../apps/server/test/world';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { button, input, openAs, PICTURE } from './support/steps';
 
 test('acceptance 1: a new worker whose documents are pending cannot send a talk request', async ({
+  world,
   page,
 }) => {
-  const university = unique('Daigaku');
-  await newStudent({ displayName: 'Haru Mori', university });
+  const university = unique();
+  await world.student({ displayName: 'Haru Mori', university });
   await page.goto('/');
   await expect(button(page, 'Sign in')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'New here? Create an account').click();
   await expect(button(page, 'Create account')).toBeVisible();
-  await input(page, 'E-mail').fill(`${unique('worker')}@example.com`);
+  await input(page, 'E-mail').fill(`${unique()}@example.com`);
   await input(page, 'Password').fill(PASSWORD);
   await expectAccessible(page);
   await page.keyboard.press('Enter');
@@ -64,8 +61,8 @@ test('acceptance 1: a new worker whose documents are pending cannot send a talk 
   await expectAccessible(page);
 });
 
-test('acceptance 10: a deleted account’s messages read "Withdrawn user"', async ({ page }) => {
-  const { student, worker, threadId } = await newTalk();
+test('acceptance 10: a deleted account’s messages read "Withdrawn user"', async ({ world, page }) => {
+  const { student, worker, threadId } = await world.talk();
 
   await openAs(page, student, '/my-page');
   await button(page, 'Delete account').click();
@@ -83,8 +80,8 @@ test('acceptance 10: a deleted account’s messages read "Withdrawn user"', asyn
   await expect(page.getByText('May I ask about your daily work?')).toHaveCount(0);
 });
 
-test('a pasted link survives signing in, a reload and Back', async ({ page }) => {
-  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+test('a pasted link survives signing in, a reload and Back', async ({ world, page }) => {
+  const [student, worker] = await Promise.all([world.student(), world.worker()]);
   await page.goto(`/people/${worker.id}`);
   await input(page, 'E-mail').fill(student.email);
   await input(page, 'Password').fill(PASSWORD);
@@ -95,8 +92,8 @@ test('a pasted link survives signing in, a reload and Back', async ({ page }) =>
   await expect(page.getByRole('heading', { name: 'Find someone to ask' })).toBeVisible();
 });
 
-test('the browser’s Back asks before it loses an edit', async ({ page }) => {
-  await openAs(page, await newStudent(), '/my-page');
+test('the browser’s Back asks before it loses an edit', async ({ world, page }) => {
+  await openAs(page, await world.student(), '/my-page');
   await button(page, 'Edit profile').click();
   await input(page, 'Bio').fill('Half a thought');
   await page.goBack();
@@ -110,9 +107,9 @@ test('the browser’s Back asks before it loses an edit', async ({ page }) => {
   await expect(page.getByText('Half a thought')).toBeVisible();
 });
 
-test('a suspended user reaches nothing but the notice', async ({ page }) => {
-  const student = await newStudent();
-  await suspend(student, 'Repeated insults');
+test('a suspended user reaches nothing but the notice', async ({ world, page }) => {
+  const student = await world.student();
+  await world.suspend(student, 'Repeated insults');
   await openAs(page, student, '/talks');
   await expect(page).toHaveURL('/suspended');
   await expect(page.getByText('Repeated insults')).toBeVisible();
@@ -120,12 +117,15 @@ test('a suspended user reaches nothing but the notice', async ({ page }) => {
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {
-  test(`each account page opens from its link and is accessible in ${colorScheme} mode`, async ({ page }) => {
+  test(`each account page opens from its link and is accessible in ${colorScheme} mode`, async ({
+    world,
+    page,
+  }) => {
     await page.emulateMedia({ colorScheme });
     await page.goto('/reset-password?code=old');
     await expect(button(page, 'Save and sign in')).toBeVisible();
     await expectAccessible(page);
-    await openAs(page, await newWorker());
+    await openAs(page, await world.worker());
     const headings = {
       '/': 'Find someone to help',
       '/my-page': 'My page',

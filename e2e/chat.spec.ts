@@ -1,7 +1,7 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { expect, expectAccessible, test } from './fixtures';
-import { button, choose, composer, download, message, PDF, write } from './talk-steps';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { button, choose, composer, download, message, PDF, write } from './support/steps';
 
 /** Stands between the page and the real socket, from its next load. */
 async function tapSocket(page: Page) {
@@ -29,7 +29,7 @@ test('two people chat live, with unread counts, and Enter spares a Japanese conv
   await row.click();
   await expect(message(theirs, 'はじめまして <b>よろしく</b>')).toBeVisible();
   await expectAccessible(theirs);
-  await expect.poll(async () => (await worker.api('getInbox')).unreadMessages).toBe(0);
+  await expect.poll(async () => (await worker.call('getInbox')).unreadMessages).toBe(0);
 
   await composer(theirs).fill('こちらこそ');
   await composer(theirs).dispatchEvent('keydown', { key: 'Enter', isComposing: true });
@@ -49,7 +49,7 @@ test('acceptance 5: a banned word is refused, and the text stays in the composer
   await expect(page.getByRole('alert')).toContainText(/Slander is against the community rules.*idiot/);
   await expect(composer(page)).toHaveValue('You are an idiot');
   await expectAccessible(page);
-  expect((await student.api('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
+  expect((await student.call('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
 });
 
 test('the server’s refusal wins over a list that is out of date', async ({ world, phoneOf }) => {
@@ -73,7 +73,7 @@ test('acceptance 11: offline, Talks shows cached threads and the banner, and sen
   phoneOf,
 }) => {
   const { student, worker, threadId } = await world.talk();
-  await worker.api('sendMessage', { params: { id: threadId }, body: { text: 'Ask me anything' } });
+  await worker.call('sendMessage', { params: { id: threadId }, body: { text: 'Ask me anything' } });
   const page = await phoneOf(student, `/threads/${threadId}`);
   await expect(message(page, 'Ask me anything')).toBeVisible();
   await button(page, 'Back').click();
@@ -94,7 +94,7 @@ test('acceptance 11: offline, Talks shows cached threads and the banner, and sen
   await page.context().setOffline(false);
   await button(page, 'Send').click();
   await expect
-    .poll(async () => (await worker.api('getThread', { params: { id: threadId } })).lastMessage?.text)
+    .poll(async () => (await worker.call('getThread', { params: { id: threadId } })).lastMessage?.text)
     .toBe('Written on the train');
 });
 
@@ -109,7 +109,7 @@ test('after a drop it disables sending, reconnects and catches up', async ({ wor
   await line.socket?.close();
   await expect(page.getByText('Connecting…')).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
-  await worker.api('sendMessage', { params: { id: threadId }, body: { text: 'While you were away' } });
+  await worker.call('sendMessage', { params: { id: threadId }, body: { text: 'While you were away' } });
   line.down = false;
   await expect(message(page, 'While you were away')).toBeVisible();
   await expect(button(page, 'Send')).toBeEnabled();
@@ -134,14 +134,14 @@ test('a lost message and a draft survive a reload, and Retry sends the message o
   line.losesSends = false;
   await button(page, 'Retry').click();
   await expect(page.getByRole('log').getByText(/Not sent|Sending…/)).toBeHidden();
-  const { items } = await worker.api('listMessages', { params: { id: threadId } });
+  const { items } = await worker.call('listMessages', { params: { id: threadId } });
   expect(items.filter(({ text }) => text === 'Lost on the way')).toHaveLength(1);
 });
 
 test('a long thread opens at its end, and scrolls back to its start', async ({ world, phoneOf }) => {
   const { student, worker, threadId } = await world.talk();
   for (let count = 1; count <= 70; count++) {
-    await (count % 2 ? worker : student).api('sendMessage', {
+    await (count % 2 ? worker : student).call('sendMessage', {
       params: { id: threadId },
       body: { text: `Line number ${count}` },
     });
@@ -210,7 +210,7 @@ test('an entry sheet is sent, corrected and shown as returned', async ({ world, 
 
 test('a message can be reported, and a block closes the talk on both phones', async ({ world, phoneOf }) => {
   const { student, worker, threadId } = await world.talk();
-  await worker.api('sendMessage', { params: { id: threadId }, body: { text: 'Something unwelcome' } });
+  await worker.call('sendMessage', { params: { id: threadId }, body: { text: 'Something unwelcome' } });
   const mine = await phoneOf(student, `/threads/${threadId}`);
   const theirs = await phoneOf(worker, `/threads/${threadId}`);
   await button(mine, 'Message options').click();
@@ -231,10 +231,10 @@ test('a message can be reported, and a block closes the talk on both phones', as
 
 test('an open talk loses the words of someone who leaves', async ({ world, phoneOf }) => {
   const { student, worker, threadId } = await world.talk();
-  await worker.api('sendMessage', { params: { id: threadId }, body: { text: 'Parting words' } });
+  await worker.call('sendMessage', { params: { id: threadId }, body: { text: 'Parting words' } });
   const page = await phoneOf(student, `/threads/${threadId}`);
   await expect(message(page, 'Parting words')).toBeVisible();
-  await worker.api('deleteAccount');
+  await worker.call('deleteAccount');
   await expect(message(page, 'Withdrawn user')).toBeVisible();
   await expect(page.getByText('has left the service')).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Parting words');

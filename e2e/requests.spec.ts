@@ -1,5 +1,5 @@
-import { expect, expectAccessible, test } from './fixtures';
-import { button, message } from './talk-steps';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { button, message } from './support/steps';
 
 test('acceptance 2: the chosen preset reaches the recipient as a pending request', async ({
   world,
@@ -32,7 +32,7 @@ test('a withdrawn request leaves the recipient’s list, and a declined one says
   phoneOf,
 }) => {
   const [student, worker] = [await world.student(), await world.worker()];
-  const ask = () => student.api('sendRequest', { body: { toId: worker.id, presetId: 1 } });
+  const ask = () => student.call('sendRequest', { body: { toId: worker.id, presetId: 1 } });
   await ask();
   const theirs = await phoneOf(worker, '/talks');
   await expect(button(theirs, 'Accept')).toBeVisible();

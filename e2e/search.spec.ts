@@ -1,14 +1,14 @@
 import { LIMITS } from '@alumni/contract';
-import { grantPremium, newStudent, newWorker, openAs, unique } from './account-steps';
-import { expect, expectAccessible, test } from './fixtures';
-import { button } from './talk-steps';
+import { unique } from '../apps/server/test/world';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { button, openAs } from './support/steps';
 
-test('Search scrolls on past its first page', async ({ page }) => {
-  const university = unique('Daigaku');
+test('Search scrolls on past its first page', async ({ world, page }) => {
+  const university = unique();
   for (let made = 0; made <= LIMITS.pageSize; made++)
-    await newStudent({ displayName: `Student ${made}`, university });
-  const worker = await newWorker();
-  const { items } = await worker.api('searchPeople', { query: { university, limit: LIMITS.maxPageSize } });
+    await world.student({ displayName: `Student ${made}`, university });
+  const worker = await world.worker();
+  const { items } = await worker.call('searchPeople', { query: { university, limit: LIMITS.maxPageSize } });
   await openAs(page, worker);
   await page.getByRole('searchbox').fill(university);
   await expect(button(page, 'Clear the search')).toBeVisible();
@@ -21,12 +21,12 @@ test('Search scrolls on past its first page', async ({ page }) => {
   }).toPass();
 });
 
-test('the join-year filter asks a free user for Premium, and works for a member', async ({ page }) => {
-  const company = unique('Kaisha');
+test('the join-year filter asks a free user for Premium, and works for a member', async ({ world, page }) => {
+  const company = unique();
   const [student] = await Promise.all([
-    newStudent(),
-    newWorker({ displayName: 'Aiko Early', company, joinYear: 2012 }),
-    newWorker({ displayName: 'Ken Late', company, joinYear: 2022 }),
+    world.student(),
+    world.worker({ displayName: 'Aiko Early', company, joinYear: 2012 }),
+    world.worker({ displayName: 'Ken Late', company, joinYear: 2022 }),
   ]);
   await openAs(page, student);
   await button(page, 'Filters').click();
@@ -34,7 +34,7 @@ test('the join-year filter asks a free user for Premium, and works for a member'
   await page.getByRole('button', { name: /Join year/ }).click();
   await button(page, 'Not now').click();
 
-  await grantPremium(student);
+  await world.makePremium(student);
   await page.reload();
   await page.getByRole('searchbox').fill(company);
   await expect(page.getByText('Aiko Early')).toBeVisible();
@@ -50,8 +50,8 @@ test('the join-year filter asks a free user for Premium, and works for a member'
   await expectAccessible(page);
 });
 
-test('a profile can be reported and blocked, and is then gone', async ({ page }) => {
-  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+test('a profile can be reported and blocked, and is then gone', async ({ world, page }) => {
+  const [student, worker] = await Promise.all([world.student(), world.worker()]);
   await openAs(page, student, `/people/${worker.id}`);
   await expect(page.getByText('Verified', { exact: true })).toBeVisible();
   await expectAccessible(page);
@@ -70,9 +70,9 @@ test('a profile can be reported and blocked, and is then gone', async ({ page })
   await expect(page.getByRole('heading', { name: 'This profile is not available.' })).toBeVisible();
 });
 
-test('Search keeps its list while offline, and recovers by itself', async ({ page, context }) => {
-  const company = unique('Kaisha');
-  const [student] = await Promise.all([newStudent(), newWorker({ company })]);
+test('Search keeps its list while offline, and recovers by itself', async ({ world, page, context }) => {
+  const company = unique();
+  const [student] = await Promise.all([world.student(), world.worker({ company })]);
   await openAs(page, student);
   await page.getByRole('searchbox').fill(company);
   await expect(page.getByRole('button', { name: /No reviews yet/ })).toHaveCount(1);

@@ -1,17 +1,5 @@
-import type { Page } from '@playwright/test';
-import { startedVisit } from '../apps/server/test/talk-scenes';
-import { expect, expectAccessible, test } from './fixtures';
-import { button, download } from './talk-steps';
-
-const pledge = (page: Page) => page.getByRole('checkbox', { name: /no alcohol/ });
-const card = (page: Page, status: string) => page.getByRole('group', { name: `Visit, ${status}` });
-
-async function propose(page: Page, fields: Record<string, string>) {
-  for (const [label, value] of Object.entries(fields))
-    await page.getByLabel(label, { exact: true }).fill(value);
-  await pledge(page).click();
-  await button(page, 'Send proposal').click();
-}
+import { expect, expectAccessible, test } from './support/fixtures';
+import { button, card, download, pledge, propose } from './support/steps';
 
 test('acceptance 3: a visit from 20:00 to 21:30 is refused with the time limit', async ({
   world,
@@ -23,7 +11,7 @@ test('acceptance 3: a visit from 20:00 to 21:30 is refused with the time limit',
   await propose(page, { 'Start time': '20:00', 'End time': '21:30', 'Place name': 'Station Cafe' });
   await expect(page.getByText('Visits must end by 21:00.')).toBeInViewport();
   await expectAccessible(page);
-  expect((await student.api('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
+  expect((await student.call('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
 
   await page.getByLabel('End time').fill('21:00');
   await expect(page.getByText('Visits must end by 21:00.')).toBeHidden();
@@ -37,7 +25,7 @@ test('acceptance 4: a visit at "Karaoke Box A" is refused', async ({ world, phon
   await propose(page, { 'Place name': 'Karaoke Box A' });
   await expect(page.getByText('Visits cannot be in a home, karaoke room')).toBeInViewport();
   await expect(page.getByLabel('Place name')).toHaveValue('Karaoke Box A');
-  expect((await student.api('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
+  expect((await student.call('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
 });
 
 test('a visit is countered, accepted with the pledge, saved to a calendar and cancelled', async ({
@@ -75,7 +63,8 @@ test('acceptance 6: after a completed visit, 4 stars show as 4.0 (1) on the work
   phoneOf,
 }) => {
   const company = 'Hoshizora Shipping';
-  const { student, threadId } = await startedVisit(world, company);
+  const { student, threadId } = await world.acceptedVisit({ worker: await world.worker({ company }) });
+  await world.advance({ days: 2 });
   const page = await phoneOf(student, `/threads/${threadId}`);
   await button(page, 'Mark completed').click();
   await page.getByRole('radio', { name: '4 stars' }).click();

@@ -23,7 +23,7 @@ interface Fixtures {
   /** A browser window of its own. An uncaught error in it fails the test. */
   newWindow(options?: BrowserContextOptions): Promise<Page>;
   /** A window on the app, signed in as this person. */
-  phone(actor: Actor, path?: string, options?: BrowserContextOptions): Promise<Page>;
+  phoneOf(actor: Actor, path?: string, options?: BrowserContextOptions): Promise<Page>;
 }
 
 export const test = base.extend<Fixtures, { server: RunningServer }>({
@@ -58,7 +58,7 @@ export const test = base.extend<Fixtures, { server: RunningServer }>({
     expect(errors).toEqual([]);
   },
 
-  phone: ({ newWindow, server }, provide) =>
+  phoneOf: ({ newWindow, server }, provide) =>
     provide(async (actor, path = '/', options) => {
       const localStorage = [{ name: 'session-token', value: actor.token }];
       const page = await newWindow({
@@ -71,3 +71,4 @@ export const test = base.extend<Fixtures, { server: RunningServer }>({
 });
 
 export { expect };
+export { expectAccessible } from './accessibility';
