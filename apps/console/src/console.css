@@ -38,6 +38,7 @@ header {
 }
 header nav {
   display: flex;
+  flex-wrap: wrap;
   flex: 1;
   gap: 8px;
 }
@@ -120,6 +121,8 @@ label.tick {
   min-height: 44px;
 }
 button,
+select,
+textarea,
 input:not([type='checkbox']) {
   min-height: 44px;
   padding: 8px 14px;
@@ -151,4 +154,20 @@ button[aria-current='true'] {
 button.danger,
 [role='alert'] {
   color: var(--danger);
+}
+blockquote {
+  margin: 0;
+  padding: 12px;
+  border-radius: 12px;
+  background: var(--inset);
+  border: 1px solid var(--line);
+  white-space: pre-wrap;
+}
+blockquote.target {
+  border-color: var(--danger);
+}
+mark {
+  background: var(--danger);
+  color: var(--onDanger);
+  border-radius: 4px;
 }

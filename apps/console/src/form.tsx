@@ -39,14 +39,16 @@ export function Field({
 
 interface FormProps {
   action: string;
-  tone?: 'filled' | 'danger';
+  tone?: 'filled' | 'danger' | 'plain';
   /** `typed` gives the text of a field by its name. */
   submit(typed: (name: string) => string): Promise<unknown>;
+  /** Empties the fields after a success, so that a second press cannot repeat it. */
+  clears?: boolean;
   children?: ReactNode;
 }
 
 /** Shows the server's errors beside their fields, and keeps what was typed. */
-export function Form({ action, tone = 'filled', submit, children }: FormProps): ReactElement {
+export function Form({ action, tone = 'filled', submit, clears, children }: FormProps): ReactElement {
   const { mutate, error, isPending } = useMutation({
     mutationFn: (data: FormData) => submit((name) => String(data.get(name) ?? '')),
   });
@@ -57,7 +59,8 @@ export function Form({ action, tone = 'filled', submit, children }: FormProps): 
       noValidate
       onSubmit={(event) => {
         event.preventDefault();
-        mutate(new FormData(event.currentTarget));
+        const form = event.currentTarget;
+        mutate(new FormData(form), { onSuccess: () => clears && form.reset() });
       }}
     >
       <FieldErrors value={fields ?? {}}>{children}</FieldErrors>
@@ -66,5 +69,29 @@ export function Form({ action, tone = 'filled', submit, children }: FormProps): 
         {action}
       </button>
     </form>
+  );
+}
+
+export function Choice({
+  label,
+  name,
+  options,
+}: {
+  label: string;
+  name: string;
+  options: Record<string, string>;
+}): ReactElement {
+  const id = useId();
+  return (
+    <div>
+      <label htmlFor={id}>{label}</label>
+      <select id={id} name={name}>
+        {Object.entries(options).map(([value, text]) => (
+          <option key={value} value={value}>
+            {text}
+          </option>
+        ))}
+      </select>
+    </div>
   );
 }

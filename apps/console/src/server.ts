@@ -6,7 +6,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const REFRESH_MS = 5000;
 
-export const queries = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+export const queries = new QueryClient({
+  defaultOptions: { queries: { retry: false, refetchOnWindowFocus: false } },
+});
 
 /** Kept for the tab alone, so that closing it signs the moderator out of a shared computer. */
 export const useSession = create<{ token: string | null }>()(
@@ -15,6 +17,10 @@ export const useSession = create<{ token: string | null }>()(
     storage: createJSONStorage(() => sessionStorage),
   }),
 );
+
+export function refreshAll(): Promise<void> {
+  return queries.invalidateQueries();
+}
 
 export function forgetSession(): void {
   useSession.setState({ token: null });

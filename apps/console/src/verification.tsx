@@ -1,10 +1,11 @@
 import { INDUSTRY_NAMES } from '@alumni/contract';
 import type { Submission } from '@alumni/contract/console';
 import { useQuery } from '@tanstack/react-query';
-import { DateTime } from 'luxon';
+
 import { type ReactElement, useState } from 'react';
 import { Document } from './document';
 import { Failure, Field, Form } from './form';
+import { formatTime } from './wording';
 import { call, queries, REFRESH_MS } from './server';
 
 const refresh = (): Promise<void> => queries.invalidateQueries({ queryKey: ['submissions'] });
@@ -18,7 +19,7 @@ function Claim({ id, legalName, submittedAt, profile, documents }: Submission): 
     Job: employment && `${employment.jobType}, since ${employment.joinYear}`,
     Industry: employment && INDUSTRY_NAMES[employment.industry],
     University: `${profile.university}, ${profile.gradYear}`,
-    Sent: DateTime.fromISO(submittedAt, { locale: 'en-GB' }).toLocaleString(DateTime.DATETIME_MED),
+    Sent: formatTime(submittedAt),
   };
   return (
     <section className="card stack">

@@ -75,3 +75,76 @@ test('only moderators open documents, which are erased 30 days after the decisio
   await world.advance({ days: 1 });
   expect(await services.files.idsOf(worker.id)).toEqual([]);
 });
+
+// The test above outlives the first session.
+const signedIn = async () => consoleAs((await consoleAs(null)('signIn', { body: first })).token);
+
+test('a case is decided once, and its removal and card can be undone', async () => {
+  const call = await signedIn();
+  const { student, worker, threadId } = await world.talk();
+  const thread = { params: { id: threadId } };
+  const { id } = await worker.call('sendMessage', {
+    ...thread,
+    body: { text: 'Come to my apartment instead' },
+  });
+  await student.call('report', { body: { targetType: 'message', targetId: id, reason: 'Unsafe' } });
+  const { items } = await call('listCases', { query: { queue: 'flagged' } });
+  expect(items).toMatchObject([{ targetId: id, rule: 'unsafe_meeting' }]);
+  const params = { id: items[0].id };
+  expect(await call('getCase', { params })).toMatchObject({
+    reports: [{ reason: 'Unsafe' }],
+    around: [{}, { id }],
+  });
+
+  const decide = () =>
+    call('decideCase', { params, body: { remove: true, penalty: 'card', reason: 'Private place' } });
+  expect((await Promise.allSettled([decide(), decide()])).map(({ status }) => status).sort()).toEqual([
+    'fulfilled',
+    'rejected',
+  ]);
+  expect((await student.call('listMessages', thread)).items[1]).toMatchObject({ removed: true, text: '' });
+  const cards = (await worker.call('listYellowCards')).items;
+  expect(cards).toMatchObject([{ reason: 'Private place' }]);
+
+  await call('undoRemoval', { params });
+  await call('undoCard', { params: { id: cards[0].id } });
+  expect((await student.call('listMessages', thread)).items[1].text).toBe('Come to my apartment instead');
+  expect((await worker.call('getAccount')).yellowCards).toBe(0);
+});
+
+test('the third card suspends for 30 days and cancels visits', async () => {
+  const call = await signedIn();
+  const { student, worker, visit } = await world.acceptedVisit();
+  for (const reason of ['One', 'Two', 'Three']) {
+    await worker.call('listThreads');
+    await call('penalise', { params: { id: worker.id }, body: { penalty: 'card', reason } });
+  }
+  expect(await codeOf(worker.call('listThreads'))).toBe('suspended');
+  expect((await student.call('getVisit', { params: { id: visit.id } })).state).toBe('cancelled');
+  await world.advance({ days: 30 });
+  expect((await worker.call('getAccount')).status).toBe('active');
+});
+
+test('deleting an account leaves a log entry with no link to it', async () => {
+  const call = await signedIn();
+  const student = await world.student();
+  expect((await call('findUsers', { query: { text: student.email.toUpperCase() } })).items).toMatchObject([
+    { id: student.id },
+  ]);
+  await call('penalise', { params: { id: student.id }, body: { penalty: 'delete', reason: 'Severe' } });
+  expect(await codeOf(student.call('getAccount'))).toBe('signed_out');
+  expect((await call('listLog')).items[0]).toMatchObject({ action: 'delete', userId: null });
+});
+
+test('word list changes take effect at once', async () => {
+  const call = await signedIn();
+  const { student, threadId } = await world.talk();
+  const send = () =>
+    student.call('sendMessage', { params: { id: threadId }, body: { text: 'What about Glorpvend?' } });
+  await call('saveWords', {
+    body: { lines: 'ｇｌｏｒｐｖｅｎｄ\r\n\n', list: 'banned', rule: 'solicitation' },
+  });
+  expect(await codeOf(send())).toBe('text_refused');
+  await call('removeWord', { body: { text: 'GLORPVEND' } });
+  expect((await send()).text).toBe('What about Glorpvend?');
+});

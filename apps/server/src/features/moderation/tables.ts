@@ -1,3 +1,4 @@
+import type { LoggedAction } from '@alumni/contract/console';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
@@ -22,8 +23,6 @@ export const moderatorSessions = pgTable('moderator_sessions', {
 /** The codes printed at each start until the first moderator exists. */
 export const setupCodes = pgTable('setup_codes', { codeDigest: text().primaryKey() });
 
-export type LoggedAction = 'open_document' | 'approve' | 'reject' | 'grant_recruiter' | 'revoke_recruiter';
-
 /** Who read or did what, to whom. It holds no text, and loses its subject when they leave. */
 export const moderationLog = pgTable(
   'moderation_log',
@@ -36,5 +35,5 @@ export const moderationLog = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.at, table.id)],
 );

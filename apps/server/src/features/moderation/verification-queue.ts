@@ -12,20 +12,10 @@ import { profiles } from '../profiles/tables';
 import { ownProfileOf } from '../profiles/view';
 import { decideVerification } from '../verification/decisions';
 import { documents, submissions } from '../verification/tables';
-import type { Moderator } from './sessions';
-import { type LoggedAction, moderationLog } from './tables';
+import { logAction } from './log';
 
 const undecided = isNull(submissions.decidedAt);
 const approved = eq(profiles.verifyStatus, 'approved');
-
-async function logAction(
-  { db, now }: Reading,
-  moderator: Moderator,
-  action: LoggedAction,
-  userId: string,
-): Promise<void> {
-  await db.insert(moderationLog).values({ moderatorId: moderator.id, action, userId, at: now });
-}
 
 async function longestWaiting({ db }: Reading): Promise<Submission[]> {
   const rows = await db

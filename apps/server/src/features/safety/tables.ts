@@ -26,6 +26,8 @@ export const suspensions = pgTable('suspensions', {
   userId: owner().primaryKey(),
   reason: text().notNull(),
   until: instant().notNull(),
+  /** Cards brought it about, so taking one back can lift it. */
+  byCards: boolean().notNull().default(false),
 });
 
 /** All the reports and flags on one item, awaiting one decision. */
@@ -44,6 +46,8 @@ export const cases = pgTable(
     severity: integer().notNull(),
     flagged: boolean().notNull(),
     reported: boolean().notNull(),
+    /** Its decision took the item down, and that has not been undone. */
+    removed: boolean().notNull().default(false),
     openedAt: instant().notNull(),
     decidedAt: instant(),
   },
