@@ -67,3 +67,11 @@ test('a request expires after a week', async () => {
     { id, state: 'expired' },
   ]);
 });
+
+test('asking another student needs Premium', async () => {
+  const [student, other] = await Promise.all([world.student(), world.student()]);
+  expect((await refusal(ask(student, other))).code).toBe('premium_required');
+  await world.makePremium(student);
+  const { id, text } = await ask(student, other);
+  expect((await other.call('listRequests')).items).toMatchObject([{ id, text, state: 'pending' }]);
+});
