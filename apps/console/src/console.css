@@ -171,3 +171,7 @@ mark {
   color: var(--onDanger);
   border-radius: 4px;
 }
+
+button[aria-current='true'] .quiet {
+  color: var(--text);
+}
