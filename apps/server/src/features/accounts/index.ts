@@ -4,6 +4,7 @@ import type { Feature } from '../../feature';
 import { DONE } from '../../http/api';
 import { only } from '../../platform/database/queries';
 import type { Work } from '../../platform/work';
+import type { Services } from '../../services';
 import { acceptPassword, checkPassword } from './credentials';
 import { eraseAccount } from './erasure';
 import { lockUsers } from './locks';
@@ -116,7 +117,7 @@ export const accounts: Feature = {
     {
       name: 'forget lapsed sessions, resets and attempts',
       every: 'night',
-      run: async ({ db, clock }) => {
+      run: async ({ db, clock }: Services): Promise<void> => {
         for (const table of [sessions, passwordResets, signInAttempts])
           await db.delete(table).where(lte(table.endsAt, clock.now()));
       },
