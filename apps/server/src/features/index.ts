@@ -4,6 +4,8 @@ import { attachments } from './attachments';
 import { entrySheetCorrection } from './entry-sheets';
 import { inbox } from './inbox';
 import { moderation } from './moderation';
+import { offering } from './offers';
+import { premium } from './premium';
 import { people } from './profiles';
 import { requests } from './requests';
 import { reviewing } from './reviews';
@@ -11,6 +13,7 @@ import { safety } from './safety';
 import { screening } from './screening';
 import { search } from './search';
 import { chat } from './threads';
+import { timeline } from './timeline';
 import { verification } from './verification';
 import { visiting } from './visits';
 
@@ -25,6 +28,9 @@ export const FEATURES: Feature[] = [
   visiting,
   reviewing,
   entrySheetCorrection,
+  timeline,
+  offering,
+  premium,
   inbox,
   safety,
   screening,

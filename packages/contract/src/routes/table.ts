@@ -1,10 +1,13 @@
 import { accountRoutes } from './accounts';
 import { entrySheetRoutes } from './entry-sheets';
+import { offerRoutes } from './offers';
+import { premiumRoutes } from './premium';
 import { profileRoutes } from './profiles';
 import { requestRoutes } from './requests';
 import { safetyRoutes } from './safety';
 import { searchRoutes } from './search';
 import { threadRoutes } from './threads';
+import { timelineRoutes } from './timeline';
 import { visitRoutes } from './visits';
 
 /** Every route of the app's API, by name. */
@@ -16,6 +19,9 @@ export const routes = {
   ...threadRoutes,
   ...visitRoutes,
   ...entrySheetRoutes,
+  ...timelineRoutes,
+  ...offerRoutes,
+  ...premiumRoutes,
   ...safetyRoutes,
 };
 
