@@ -10,6 +10,7 @@ export const ERRORS = {
   profile_required: [403, 'Set up your profile first.'],
   not_verified: [403, 'Verification pending. You can do this once a moderator has approved your documents.'],
   premium_required: [403, 'This needs Premium.'],
+  billing_off: [403, 'Premium is not on sale on this service at the moment.'],
   not_allowed: [403, 'You cannot do this.'],
   unavailable: [403, 'This person cannot be reached at the moment.'],
   not_found: [404, 'This is no longer available.'],

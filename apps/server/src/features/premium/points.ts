@@ -1,8 +1,8 @@
-import { ApiError } from '@alumni/contract';
+import { ApiError, type PointReason } from '@alumni/contract';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { announceChange, type Work } from '../../platform/work';
 import { type UserRow, users } from '../accounts/tables';
-import { pointLedger, type PointReason } from './tables';
+import { pointLedger } from './tables';
 
 export function isPremium({ premiumUntil }: Pick<UserRow, 'premiumUntil'>, now: Date): boolean {
   return premiumUntil !== null && premiumUntil > now;

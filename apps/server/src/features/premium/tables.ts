@@ -1,8 +1,7 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type { PointReason } from '@alumni/contract';
+import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
 import { owner } from '../accounts/tables';
-
-export type PointReason = 'monthly_grant' | 'extra_request' | 'post_boost';
 
 export const pointLedger = pgTable(
   'point_ledger',
@@ -15,3 +14,12 @@ export const pointLedger = pgTable(
   },
   (table) => [index().on(table.userId, table.at, table.id)],
 );
+
+export const subscriptions = pgTable('subscriptions', {
+  userId: owner().primaryKey(),
+  /** Months are counted from here, so that one begun on the 31st returns to the 31st after February. */
+  startedAt: instant().notNull(),
+  monthsGranted: integer().notNull(),
+  renews: boolean().notNull(),
+});
+export type SubscriptionRow = typeof subscriptions.$inferSelect;
