@@ -22,8 +22,13 @@ export function routeKey(name: RouteName, input: object = {}): QueryKey {
   return [name, input];
 }
 
+/** A closed page is not fetched again, so its copy would keep what a moderator has since removed. */
+const DROPPED_WHEN_CLOSED: readonly RouteName[] = ['getPost', 'listComments', 'listReviews'];
+
 /** Fetches again every query of these routes, whatever its input. */
 export async function refresh(...names: RouteName[]): Promise<void> {
+  for (const name of names.filter((each) => DROPPED_WHEN_CLOSED.includes(each)))
+    queryClient.removeQueries({ queryKey: [name], type: 'inactive' });
   await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
 }
 

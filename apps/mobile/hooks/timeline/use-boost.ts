@@ -1,0 +1,40 @@
+import { LIMITS, type Post } from '@alumni/contract';
+import { router } from 'expo-router';
+import { useAccount } from '@/hooks/use-account';
+import { useRouteWrite } from '@/hooks/use-route-write';
+import { confirm, showToast } from '@/lib/prompts';
+import { TIMELINE_ROUTES } from '@/lib/timeline-cache';
+
+const { boostPoints, boostHours, monthlyPoints } = LIMITS;
+
+export interface Boost {
+  /** Asks before any point is spent. */
+  start: (post: Post) => Promise<void>;
+  disabled: boolean;
+}
+
+export function useBoost(): Boost {
+  const { points } = useAccount();
+  const write = useRouteWrite('boostPost', {
+    refresh: [...TIMELINE_ROUTES, 'getAccount'],
+    onDone: () => showToast(`Boosted for ${boostHours} hours.`),
+  });
+
+  async function start({ id }: Post): Promise<void> {
+    const terms = `${boostPoints} points keep your question at the top for ${boostHours} hours. You have ${points}.`;
+    if (points < boostPoints) {
+      const message = `${terms} Premium brings ${monthlyPoints} points a month.`;
+      const question = { title: 'Not enough points', message, confirmLabel: 'Open My page' };
+      if (await confirm(question)) router.navigate('/my-page');
+      return;
+    }
+    const question = {
+      title: 'Boost this question?',
+      message: terms,
+      confirmLabel: `Use ${boostPoints} points`,
+    };
+    if (await confirm(question)) await write.run({ params: { id }, body: {} });
+  }
+
+  return { start, disabled: write.disabled };
+}
