@@ -1,6 +1,9 @@
-import { inform } from '@/lib/prompts';
+import { router } from 'expo-router';
+import { confirm } from '@/lib/prompts';
 
-/** Says why something needs Premium, and that it cannot be bought yet. */
-export function promptForPremium(why: string): void {
-  inform('This needs Premium', `${why} Premium is not on sale yet.`);
+/** Says why something needs Premium, and offers the way to it. */
+export function promptForPremium(why: string, title = 'This needs Premium'): void {
+  void confirm({ title, message: why, confirmLabel: 'See Premium', cancelLabel: 'Not now' }).then(
+    (agreed) => agreed && router.push('/premium'),
+  );
 }

@@ -1,6 +1,14 @@
-import { LIMITS, presetsFor, type ApiError, type Person, type TalkRequest } from '@alumni/contract';
+import {
+  LIMITS,
+  presetsFor,
+  type Account,
+  type ApiError,
+  type Person,
+  type TalkRequest,
+} from '@alumni/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { promptForPremium } from '@/components/premium/premium-prompt';
 import { Button, Card, Column, FailureLine, RadioCard, ScrollScreen, Text } from '@/components/ui';
 import { askToNotify } from '@/hooks/talks/use-alerts';
 import { useAccount, useProfile } from '@/hooks/use-account';
@@ -11,16 +19,15 @@ import { REQUEST_ROUTES } from '@/lib/talks/stale-routes';
 import { PersonLine } from './person-line';
 
 /** Asks whether to pay for a request beyond the day's free ones. With no points, it says when more come. */
-async function agreesToPay(points: number): Promise<boolean> {
+async function agreesToPay({ points, isPremium }: Account): Promise<boolean> {
   const title = `You have used today’s ${LIMITS.requestsPerDay} requests`;
   if (points >= LIMITS.extraRequestPoints) {
     const message = `Send this one for ${LIMITS.extraRequestPoints} point? You have ${points}.`;
     return confirm({ title, message, confirmLabel: `Use ${LIMITS.extraRequestPoints} point` });
   }
-  inform(
-    title,
-    'You get more at midnight. Extra requests need points from Premium, which is not on sale yet.',
-  );
+  const more = 'You get more at midnight.';
+  if (isPremium) inform(title, `${more} You have no points left for an extra one.`);
+  else promptForPremium(`${more} Extra requests cost points, which are part of Premium.`, title);
   return false;
 }
 
@@ -32,7 +39,7 @@ function leaveAfter({ threadId, toId }: TalkRequest): void {
 }
 
 export function PresetPicker({ person, header }: { person: Person; header: ReactElement }): ReactElement {
-  const { points } = useAccount();
+  const account = useAccount();
   const presets = presetsFor(useProfile().role, person.role);
   const left = useRouteQuery('getRequestAllowance', {}).data?.left;
   const request = useRouteWrite('sendRequest', {
@@ -48,7 +55,7 @@ export function PresetPicker({ person, header }: { person: Person; header: React
     setFailure(null);
     await request.send({ body: { toId: person.id, presetId, spendPoint } }).catch(async (error: ApiError) => {
       if (error.code !== 'daily_limit' || spendPoint) setFailure({ error, spendPoint });
-      else if (await agreesToPay(points)) await send(true);
+      else if (await agreesToPay(account)) await send(true);
     });
   }
 

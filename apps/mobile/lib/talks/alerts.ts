@@ -30,10 +30,9 @@ const REMINDER_LEAD_MS = 60 * 60_000;
 /** iOS keeps only 64 scheduled notifications. */
 const MOST_REMINDERS = 60;
 
-const MESSAGE_TITLES: Record<MessageKind, string> = {
+const MESSAGE_TITLES: Record<Exclude<MessageKind, 'notice'>, string> = {
   text: 'New message',
   visit: 'Visit proposed',
-  notice: 'Visit updated',
   entry_sheet: 'Entry sheet to correct',
   correction: 'Entry sheet returned',
 };
@@ -53,8 +52,10 @@ function inThread(threadId: string, title: string): Alert {
 
 export function alertForFrame(frame: ServerFrame, userId: string): Alert | null {
   if (frame.type === 'message') {
-    const { threadId, senderId, kind, sentAt, changedAt } = frame.message;
-    return senderId !== userId && sentAt === changedAt ? inThread(threadId, MESSAGE_TITLES[kind]) : null;
+    const { threadId, senderId, kind, text, sentAt, changedAt } = frame.message;
+    if (senderId === userId || sentAt !== changedAt) return null;
+    // A notice is in the service's own words, such as "Visit accepted" or "Scout accepted".
+    return inThread(threadId, kind === 'notice' ? text : MESSAGE_TITLES[kind]);
   }
   if (frame.type !== 'request_state') return null;
   if (frame.state === 'pending' && frame.toId === userId) return NEW_REQUEST;

@@ -8,12 +8,27 @@ export const REQUEST_ROUTES: RouteName[] = [
   'getRequestAllowance',
 ];
 export const VISIT_ROUTES: RouteName[] = ['listUpcomingVisits', 'getVisit'];
+export const OFFER_ROUTES: RouteName[] = [
+  'getInbox',
+  'listOffers',
+  'listPostings',
+  'getOfferObstacle',
+  'getPostingObstacle',
+];
 
 const BY_TOPIC: Record<Topic, RouteName[]> = {
-  account: ['getAccount', 'getThread', 'getPerson', 'listYellowCards'],
+  account: [
+    'getAccount',
+    'getThread',
+    'getPerson',
+    'listYellowCards',
+    'getSubscription',
+    'listPoints',
+    'getPostingObstacle',
+  ],
   threads: [...REQUEST_ROUTES, ...VISIT_ROUTES, 'getThread'],
-  offers: ['getInbox'],
-  timeline: [],
+  offers: OFFER_ROUTES,
+  timeline: ['listPosts', 'getPost', 'listComments'],
   people: ['searchPeople', 'getPerson', 'listReviews'],
   refuse_list: ['getRefuseList'],
 };
@@ -33,7 +48,14 @@ export function staleRoutes(frame: ServerFrame): RouteName[] {
       return frame.code === 'text_refused' ? ['getRefuseList'] : ['getThread', 'getAccount'];
     case 'ready':
       // Anything may have changed while the socket was down.
-      return [...BY_TOPIC.threads, ...BY_TOPIC.offers, 'getAccount', 'getRefuseList', 'getServiceInfo'];
+      return [
+        ...BY_TOPIC.threads,
+        ...BY_TOPIC.offers,
+        'getAccount',
+        'getSubscription',
+        'getRefuseList',
+        'getServiceInfo',
+      ];
     default:
       return [];
   }

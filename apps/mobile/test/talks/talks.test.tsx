@@ -52,8 +52,8 @@ test('past the day’s limit and with no points, the picker explains the limit a
   await press('May I ask about your daily work?', 'radio');
   await press('Send request');
   await see('You have used today’s 5 requests');
-  await see(/not on sale yet/);
-  await press('OK');
+  await see(/part of Premium/);
+  await press('Not now');
   expect((await worker.api('listRequests')).items).toEqual([]);
 });
 

@@ -4,6 +4,8 @@ import { OwnCard } from '@/components/my-page/own-card';
 import { SettingSwitch } from '@/components/my-page/setting-switch';
 import { WorkRows } from '@/components/my-page/work-rows';
 import { OperatorContact } from '@/components/account/operator-contact';
+import { PointsRow } from '@/components/premium/points-row';
+import { PremiumHero } from '@/components/premium/premium-hero';
 import { Badge, LinkRow, RowGroup, ScrollScreen, TabHeader } from '@/components/ui';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteQuery } from '@/hooks/use-route-query';
@@ -18,6 +20,15 @@ export default function MyPage(): ReactElement {
   return (
     <ScrollScreen header={<TabHeader title="My page" />}>
       <OwnCard />
+      <PremiumHero />
+      <RowGroup>
+        <PointsRow />
+        <LinkRow
+          icon="sparkles-outline"
+          label="What Premium includes"
+          onPress={() => router.push('/premium')}
+        />
+      </RowGroup>
       {role === 'worker' && <WorkRows />}
       <RowGroup title="Privacy and safety">
         <SettingSwitch

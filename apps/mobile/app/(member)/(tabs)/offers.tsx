@@ -1,17 +1,46 @@
-import { router } from 'expo-router';
+import { space } from '@alumni/palette';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Placeholder, ScrollScreen, TabHeader } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { OpenPostings, OwnPostings, ReceivedOffers, SentOffers } from '@/components/offers/offer-lists';
+import { Screen, Segments, TabHeader } from '@/components/ui';
+import { useProfile } from '@/hooks/use-account';
+import { useRouteQuery } from '@/hooks/use-route-query';
+
+const INTERNSHIPS = { value: 'internships', label: 'Internships', List: OpenPostings };
+const OWN_POSTINGS = { value: 'postings', label: 'My postings', List: OwnPostings };
 
 export default function OffersTab(): ReactElement {
+  const { view } = useLocalSearchParams<{ view?: string }>();
+  const { role, isRecruiter } = useProfile();
+  const count = useRouteQuery('getInbox', {}).data?.openOffers;
+  // Only students receive offers, so a worker's first segment holds those they sent.
+  const first =
+    role === 'student'
+      ? { value: 'received', label: 'Received', List: ReceivedOffers, count }
+      : { value: 'sent', label: 'Sent', List: SentOffers };
+  const segments = [first, INTERNSHIPS, ...(isRecruiter ? [OWN_POSTINGS] : [])];
+  const { value, List } = segments.find((segment) => segment.value === view) ?? first;
+  const header = (
+    <>
+      <TabHeader title="Offers" subtitle="Scouts, offers and internships" />
+      <View style={styles.segments}>
+        <Segments
+          label="Offers"
+          options={segments}
+          value={value}
+          onChange={(next) => router.setParams({ view: next })}
+        />
+      </View>
+    </>
+  );
   return (
-    <ScrollScreen header={<TabHeader title="Offers" />}>
-      <Placeholder
-        icon="briefcase-outline"
-        tone="neutral"
-        title="No offers yet"
-        message="Scouts and offers are not open yet. Until they are, find people in Search and ask for a talk."
-        action={{ label: 'Find people', onPress: () => router.navigate('/') }}
-      />
-    </ScrollScreen>
+    <Screen header={header}>
+      <List />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  segments: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
+});
