@@ -14,7 +14,10 @@ export const users = pgTable(
     paused: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [check('users_points_not_negative', sql`${table.points} >= 0`)],
+  (table) => [
+    check('users_points_not_negative', sql`${table.points} >= 0`),
+    index().on(table.id, table.email),
+  ],
 );
 export type UserRow = typeof users.$inferSelect;
 

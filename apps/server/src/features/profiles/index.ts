@@ -3,9 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { Feature } from '../../feature';
 import { announceChange } from '../../platform/work';
 import { relationTo } from '../requests/relation';
+import { announceToPartners } from '../threads/membership';
 import { saveProfile } from './saving';
 import { profiles } from './tables';
-import { ownProfileOf, personOf, shownBio } from './view';
+import { ownProfileOf, personOf, shownBio, textOf } from './view';
 import { findVisibleProfile } from './visibility';
 
 export const people: Feature = {
@@ -29,17 +30,13 @@ export const people: Feature = {
       // Anyone may be reported, since the reporter may have blocked them first.
       async find({ db }, id) {
         const [profile] = await db.select().from(profiles).where(eq(profiles.userId, id));
-        if (!profile) return undefined;
-        const { displayName, university, company, jobType, bio } = profile;
-        return {
-          authorId: id,
-          text: [displayName, university, company, jobType, bio].filter(Boolean).join('\n'),
-        };
+        return profile && { authorId: id, text: textOf(profile) };
       },
       async setRemoved(work, id, textRemoved) {
         await work.db.update(profiles).set({ textRemoved }).where(eq(profiles.userId, id));
         announceChange(work, [id], 'account');
         announceChange(work, 'everyone', 'people');
+        await announceToPartners(work, id);
       },
     },
   },

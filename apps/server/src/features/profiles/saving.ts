@@ -1,6 +1,7 @@
 import {
   ApiError,
   initialsOfName,
+  matchKey,
   needsFreshDocuments,
   type ProfileInput,
   readTypedInitials,
@@ -11,10 +12,12 @@ import { only } from '../../platform/database/queries';
 import type { FileStore } from '../../platform/file-store';
 import type { Work } from '../../platform/work';
 import { lockUsers } from '../accounts/locks';
+import { addToCase } from '../safety/cases';
 import { searchKeysOf } from '../search/keys';
+import { announceToPartners } from '../threads/membership';
 import { resetVerification } from '../verification/decisions';
 import { type ProfileRow, profiles } from './tables';
-import { ownProfileOf } from './view';
+import { ownProfileOf, shownName, textOf } from './view';
 
 export function profileColumns(
   input: ProfileInput,
@@ -25,6 +28,7 @@ export function profileColumns(
   return {
     role,
     displayName,
+    nameKey: matchKey(displayName),
     useInitials,
     university,
     gradYear,
@@ -60,7 +64,18 @@ export async function saveProfile(
     throw ApiError.atField('invalid_input', 'role', 'Your role cannot be changed.');
   if (before.role === 'worker' && needsFreshDocuments(ownProfileOf(before), input))
     await resetVerification(work, files, userId);
-  return only(
+  const after = only(
     await db.update(profiles).set(profileColumns(input)).where(eq(profiles.userId, userId)).returning(),
   );
+  if (shownName(after) !== shownName(before)) await announceToPartners(work, userId);
+  // Otherwise one tap on Save would quietly undo a moderator's decision.
+  if (before.textRemoved) {
+    await addToCase(work, { type: 'user', id: userId }, userId, 'flag', {
+      text: textOf(after),
+      rule: null,
+      spans: [],
+      reasons: ['This profile was saved again after its text was removed.'],
+    });
+  }
+  return after;
 }

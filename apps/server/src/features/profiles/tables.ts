@@ -1,4 +1,5 @@
 import { type Industry, ROLES, VERIFY_STATUSES } from '@alumni/contract';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
 import { owner } from '../accounts/tables';
@@ -15,7 +16,7 @@ export const profiles = pgTable(
     gradYear: integer().notNull(),
     industries: text().array().$type<Industry[]>().notNull(),
     bio: text().notNull(),
-    /** A moderator took down the profile's text. Saving the profile again brings it back, screened afresh. */
+    /** A moderator took down the profile's text. Saving the profile again brings it back, for moderators to look at again. */
     textRemoved: boolean().notNull().default(false),
     rulesAcceptedAt: instant().notNull(),
 
@@ -36,6 +37,9 @@ export const profiles = pgTable(
     repliesFast: boolean().notNull().default(false),
     rank: integer().notNull().default(0),
 
+    /** The name as moderators search for it. */
+    nameKey: text().notNull().default(''),
+
     // Kept by search/keys.ts.
     universityKey: text().notNull(),
     companyKey: text().notNull(),
@@ -47,6 +51,10 @@ export const profiles = pgTable(
     index().on(table.role, table.universityKey, table.rank, table.userId),
     index().on(table.industry, table.rank, table.userId),
     index().using('gin', table.searchTerms),
+    index().on(table.userId, table.nameKey),
+    index('profiles_recruiters')
+      .on(table.rulesAcceptedAt, table.userId)
+      .where(sql`${table.isRecruiter} or ${table.recruiterRequestedAt} is not null`),
   ],
 );
 export type ProfileRow = typeof profiles.$inferSelect;

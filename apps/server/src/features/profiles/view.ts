@@ -39,7 +39,7 @@ export function personOf(profile: ProfileRow): Person {
     ...common,
     ...(profile.textRemoved && {
       university: REMOVED,
-      employment: common.employment && { ...common.employment, jobType: REMOVED },
+      employment: common.employment && { ...common.employment, company: REMOVED, jobType: REMOVED },
     }),
     id: profile.userId,
     name: shownName(profile),
@@ -48,15 +48,20 @@ export function personOf(profile: ProfileRow): Person {
   };
 }
 
+/** Everything in a profile that its owner typed, as a case keeps it. */
+export function textOf({ displayName, university, company, jobType, bio }: ProfileRow): string {
+  return [displayName, university, company, jobType, bio].filter(Boolean).join('\n');
+}
+
 export function ownProfileOf(profile: ProfileRow): OwnProfile {
-  const { displayName, useInitials, verifyStatus, verifyReason } = profile;
+  const { displayName, useInitials, bio, verifyStatus, verifyReason } = profile;
   return {
     ...commonFields(profile),
     displayName,
     useInitials,
     verifyStatus,
     verifyReason,
-    bio: shownBio(profile),
+    bio,
     recruiterRequested: profile.recruiterRequestedAt !== null,
   };
 }
