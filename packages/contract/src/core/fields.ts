@@ -25,16 +25,24 @@ export const instantInput = exempt(
 
 export const done = z.object({ ok: z.literal(true) });
 
-/** A whole number, also as typed into a form or a query string. */
+// Longer than any way of writing a number, a date or a time, with room for stray spaces.
+const LONGEST_SPELLING = 100;
+
+/** As typed, less what never changes the meaning. Empty if it is too long to mean anything. */
+function plainSpelling(typed: string): string {
+  return typed.length > LONGEST_SPELLING ? '' : tidy(typed).replace(/[\u2010-\u2015\u2212ー]/g, '-');
+}
+
+/** A whole number, also as typed into a form or a query string, where "2028年卒" is a year. */
 export function wholeNumber(min: number, max: number, error: string): Typed<number, string | number> {
+  const read = (typed: string): number => Number(/^(\d+)(?: ?年[度卒]?)?$/.exec(plainSpelling(typed))?.[1]);
   return exempt(
     'a number',
     z
       .union([z.number(), z.string()], { error })
-      .transform((value) =>
-        typeof value === 'number' ? value : Number(tidy(value).replace(/ ?年$/, '') || NaN),
-      )
-      .pipe(z.int({ error }).min(min, { error }).max(max, { error })),
+      .transform((value) => (typeof value === 'number' ? value : read(value)))
+      .pipe(z.int({ error }).min(min, { error }).max(max, { error }))
+      .describe(`A whole number from ${min} to ${max}`),
   );
 }
 
@@ -46,45 +54,72 @@ export const yesOrNo = exempt(
 
 export const year = wholeNumber(1950, 2100, 'Enter the year in four digits, such as 2028.');
 
-function spelledAs(error: string, formats: string[], canonical: string): Typed<string> {
-  return z.string({ error }).transform((typed, context) => {
-    const text = tidy(typed.slice(0, 40)).replace(/[\u2010-\u2015\u2212ー]/g, '-');
-    const read = formats
-      .map((format) => DateTime.fromFormat(text, format, { zone: 'utc', locale: 'en' }))
-      .find((time) => time.isValid && time.year > 1900);
-    if (!read) context.addIssue(error);
-    return read ? read.toFormat(canonical) : z.NEVER;
-  });
+interface Spellings {
+  example: string;
+  error: string;
+  /** Drops or rewrites what the formats would otherwise each have to allow for. */
+  simplify(text: string): string;
+  /** Luxon's. The first is the one that the value becomes. */
+  formats: [string, ...string[]];
+}
+
+function spelledAs({ example, error, simplify, formats }: Spellings): Typed<string> {
+  return z
+    .string({ error })
+    .describe(`Such as ${example}`)
+    .transform((typed, context) => {
+      const text = simplify(plainSpelling(typed));
+      for (const format of formats) {
+        const time = DateTime.fromFormat(text, format, { zone: 'utc', locale: 'en' });
+        if (time.isValid && time.year > 1900) return time.toFormat(formats[0]);
+      }
+      context.addIssue(error);
+      return z.NEVER;
+    });
 }
 
 /** Becomes `2027-03-01`. Day-first and month-first digits are refused, since they could mean either. */
 export const calendarDate = exempt(
   'a date',
-  spelledAs(
-    'Choose a date, such as 2027-03-01.',
-    [
-      'yyyy-M-d',
-      'yyyy/M/d',
-      'yyyy.M.d',
-      'yyyy年M月d日',
-      'yyyyMMdd',
-      'd MMM yyyy',
-      'd MMMM yyyy',
-      'MMM d, yyyy',
-      'MMMM d, yyyy',
+  spelledAs({
+    example: '2027-03-01',
+    error: 'Choose a date, such as 2027-03-01.',
+    simplify: (text) =>
+      text
+        .replace(/ ?\([日月火水木金土]\)$/, '')
+        .replace(/ ?([-/.年月日]) ?/g, '$1')
+        .replace(/(\d)(st|nd|rd|th)\b/i, '$1')
+        .replace(/, ?/g, ' '),
+    formats: [
+      'yyyy-MM-dd',
+      ...['yyyy-M-d', 'yyyy/M/d', 'yyyy.M.d', 'yyyy年M月d日', 'yyyyMMdd', 'd-MMM-yyyy'],
+      ...['d MMM yyyy', 'd MMMM yyyy', 'MMM d yyyy', 'MMMM d yyyy'].flatMap((date) => [
+        date,
+        `EEE ${date}`,
+        `EEEE ${date}`,
+      ]),
     ],
-    'yyyy-MM-dd',
-  ),
+  }),
 );
 
 /** Becomes `09:30`. */
 export const clockTime = exempt(
   'a time',
-  spelledAs(
-    'Choose a time, such as 14:30.',
-    ['H:mm', "H:mm':00'", 'H時m分', 'H時', 'h:mm a', 'h:mma', 'h a', 'ha'],
-    'HH:mm',
-  ),
+  spelledAs({
+    example: '14:30',
+    error: 'Choose a time, such as 14:30.',
+    simplify: (text) =>
+      text
+        .replace(/ /g, '')
+        .replace(/([ap])\.m\.?$/i, '$1m')
+        .replace(/時半$/, '時30分')
+        .replace(/時$/, ':00')
+        .replace(/時(\d\d?)分?$/, (_, minutes: string) => `:${minutes.padStart(2, '0')}`)
+        .replace('.', ':')
+        .replace(/^午前(.*)/, '$1am')
+        .replace(/^午後(.*)/, '$1pm'),
+    formats: ['HH:mm', 'H:mm', "H:mm':00'", 'HHmm', 'h:mma', 'ha'],
+  }),
 );
 
 export const pageSize = wholeNumber(1, LIMITS.maxPageSize, `Ask for 1 to ${LIMITS.maxPageSize} items.`);

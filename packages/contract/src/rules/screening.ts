@@ -35,6 +35,8 @@ function findTextFields(schema: z.core.$ZodType, path: string[]): TextField[] {
   const { def } = (schema as z.core.$ZodTypes)._zod;
   switch (def.type) {
     case 'object':
+      // One that keeps unknown keys could carry anything.
+      if (def.catchall && def.catchall._zod.def.type !== 'never') break;
       return Object.entries(def.shape).flatMap(([key, field]) => findTextFields(field, [...path, key]));
     case 'optional':
     case 'nullable':
