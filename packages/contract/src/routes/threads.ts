@@ -17,7 +17,9 @@ export const attachmentUrl = exempt(
 );
 
 export const attachmentName = z.object({
-  file: userText('file_name', { label: 'the file’s name', max: LIMITS.fileName, singleLine: true }),
+  file: userText('file_name', { label: 'the file’s name', max: LIMITS.fileName, singleLine: true })
+    // Whoever opens the file saves it under this name.
+    .overwrite((name) => name.replace(/[/\\]/g, '_')),
 });
 
 export const attachmentSchema = z.object({

@@ -1,9 +1,18 @@
+import { unescape } from 'node:querystring';
+import { buffer } from 'node:stream/consumers';
 import { ApiError, LIMITS } from '@alumni/contract';
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 
-const LONGEST_SIDE = 4096;
+// By area and not by side, so that a long screenshot stays legible.
+const PIXELS_KEPT = 4096 * 3072;
+
+const ADVICE: [kinds: string[], advice: string][] = [
+  [['docx', 'xlsx', 'pptx', 'cfb', 'odt', 'rtf'], 'Office documents cannot be sent. Save it as a PDF first.'],
+  [['heic', 'avif'], 'HEIC and AVIF photos cannot be sent. Save it as a JPEG, or take a screenshot of it.'],
+];
 
 export interface CleanFile {
   name: string;
@@ -24,9 +33,12 @@ async function redraw(
   original: Buffer,
 ): Promise<Pick<CleanFile, 'content' | 'width' | 'height'>> {
   try {
-    const { data, info } = await sharp(original, { limitInputPixels: LIMITS.imagePixels, failOn: 'error' })
+    const image = sharp(original, { limitInputPixels: LIMITS.imagePixels, failOn: 'error' });
+    const { width, height } = await image.metadata();
+    const side = Math.floor(Math.max(width, height) * Math.min(1, Math.sqrt(PIXELS_KEPT / (width * height))));
+    const { data, info } = await image
       .rotate()
-      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .resize(side, side, { fit: 'inside' })
       .toBuffer({ resolveWithObject: true });
     return { content: data, width: info.width, height: info.height };
   } catch (error) {
@@ -44,19 +56,34 @@ async function redraw(
   }
 }
 
+function explainRefusal(kind: string | undefined): string {
+  const advice = ADVICE.find(([kinds]) => kind && kinds.includes(kind))?.[1];
+  const what = kind ? `${kind.toUpperCase()} files cannot be sent.` : 'This is not an image or a PDF.';
+  return advice ?? `${what} Choose a JPEG, PNG or WebP image, or a PDF.`;
+}
+
 /** Judges a file by its content, and names it with the extension that matches. */
 async function clean(part: string, givenName: string, original: Buffer): Promise<CleanFile> {
   if (original.length === 0)
     throw ApiError.atField('unsupported_file', part, 'This file is empty. Choose another.');
   const type = await fileTypeFromBuffer(original);
-  if (!type || !['jpg', 'png', 'webp', 'pdf'].includes(type.ext)) {
-    const what = type ? `${type.ext.toUpperCase()} files cannot be sent.` : 'This is not an image or a PDF.';
-    throw ApiError.atField('unsupported_file', part, `${what} Choose a JPEG, PNG or WebP image, or a PDF.`);
-  }
-  const stem = givenName.replace(/\.(jpe?g|png|webp|hei[cf]|pdf)$/i, '') || 'file';
+  if (!type || !['jpg', 'png', 'webp', 'pdf'].includes(type.ext))
+    throw ApiError.atField('unsupported_file', part, explainRefusal(type?.ext));
+  // React Native percent-encodes the name, and browsers do so to a quotation mark.
+  const name = unescape(givenName).trim();
+  const stem = name.replace(/\.(jpe?g|jfif|png|webp|hei[cf]|pdf)$/i, '') || 'file';
   const drawn =
     type.ext === 'pdf' ? { content: original, width: null, height: null } : await redraw(part, original);
   return { ...drawn, name: `${stem}.${type.ext}`, mediaType: type.mime };
+}
+
+/** Stops at the limit, where the plugin's own `toBuffer` would wait for the file's end. */
+function readFile({ fieldname, file }: MultipartFile): Promise<Buffer> {
+  const tooLarge = `This file is larger than ${LIMITS.fileBytes / 1024 / 1024} MB. Choose a smaller one.`;
+  return new Promise((resolve, reject) => {
+    file.once('limit', () => reject(ApiError.atField('too_large', fieldname, tooLarge)));
+    buffer(file).then(resolve, reject);
+  });
 }
 
 async function readParts(
@@ -66,11 +93,11 @@ async function readParts(
   const fields = new Map<string, unknown>();
   try {
     for await (const part of request.parts()) {
-      if (part.type === 'file') raw.set(part.fieldname, [part.filename ?? '', await part.toBuffer()]);
+      if (part.type === 'file') raw.set(part.fieldname, [part.filename ?? '', await readFile(part)]);
       else fields.set(part.fieldname, part.value);
     }
   } catch (error) {
-    if ((error as { statusCode?: number }).statusCode) throw error;
+    if (error instanceof ApiError || (error as { statusCode?: number }).statusCode) throw error;
     throw new ApiError('invalid_input', { message: 'The upload was cut short or malformed. Try again.' });
   }
   return { raw, fields };

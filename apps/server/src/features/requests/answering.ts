@@ -1,5 +1,5 @@
 import { ApiError, presetText, type RequestState, type TalkRequest } from '@alumni/contract';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, lte, not, type SQL } from 'drizzle-orm';
 import { shifted } from '../../platform/clock';
 import { found, only } from '../../platform/database/queries';
 import type { Work } from '../../platform/work';
@@ -7,6 +7,7 @@ import { lockUsers } from '../accounts/locks';
 import type { Member } from '../accounts/sessions';
 import { refreshReputation } from '../profiles/reputation';
 import { type ProfileRow, profiles } from '../profiles/tables';
+import { blockedBetween } from '../safety/standing';
 import { findOpenThread } from '../threads/membership';
 import { appendMessages, openThread } from '../threads/writing';
 import { type RequestRow, talkRequests } from './tables';
@@ -43,8 +44,12 @@ export async function expireRequests(work: Work, which?: SQL): Promise<void> {
   await settle(work, and(which, lte(talkRequests.createdAt, shifted(work.now, -REQUEST_LIFE))), 'expired');
 }
 
-export async function withdrawRequestsBetween(work: Work, one: string, other: string): Promise<void> {
-  await settle(work, requestBetween(one, other), 'withdrawn');
+/** Sends no frame: hearing that their own request was withdrawn would tell someone that they were blocked. */
+export async function withdrawRequestsBetween({ db }: Work, one: string, other: string): Promise<void> {
+  await db
+    .update(talkRequests)
+    .set({ state: 'withdrawn' })
+    .where(and(requestBetween(one, other), eq(talkRequests.state, 'pending')));
 }
 
 /** Opens the thread with the request's preset as its first message. Both users must be locked. */
@@ -73,6 +78,7 @@ export async function answerRequest(
   const isIt = and(
     eq(talkRequests.id, id),
     eq(answer === 'withdrawn' ? talkRequests.fromId : talkRequests.toId, caller.id),
+    not(blockedBetween(talkRequests.fromId, talkRequests.toId)),
   );
   const { fromId, toId } = found(await db.select().from(talkRequests).where(isIt));
   await lockUsers(work, fromId, toId);

@@ -9,16 +9,16 @@ import {
 import { and, eq, gte } from 'drizzle-orm';
 import type { z } from 'zod';
 import { dayAround } from '../../platform/clock';
-import { only } from '../../platform/database/queries';
+import { found, only } from '../../platform/database/queries';
 import type { Reading, Work } from '../../platform/work';
 import { lockUsers } from '../accounts/locks';
 import type { Member } from '../accounts/sessions';
 import { changePoints } from '../premium/points';
 import { findVisibleProfile } from '../profiles/visibility';
-import { deliverOne } from '../threads/delivery';
+import { deliverOne, findSent } from '../threads/delivery';
 import { acceptRequest, announceRequest, expireRequests } from './answering';
 import { relationTo } from './relation';
-import { talkRequests } from './tables';
+import { type RequestRow, talkRequests } from './tables';
 import { requestBetween, talkRequestOf } from './view';
 
 const REFUSALS: Record<
@@ -47,6 +47,24 @@ export async function allowanceOf(
   return { left: Math.max(0, LIMITS.requestsPerDay - sent), resetsAt: today.end.toISOString() };
 }
 
+/** The request that this client id made, or the other person's, which it crossed and left a message in. */
+async function findRepeated(
+  work: Work,
+  senderId: string,
+  toId: string,
+  clientId: string,
+): Promise<RequestRow | undefined> {
+  for (const request of await work.db.select().from(talkRequests).where(requestBetween(senderId, toId))) {
+    const { fromId, threadId } = request;
+    const isIt =
+      fromId === senderId
+        ? request.clientId === clientId
+        : threadId && (await findSent(work, [{ threadId, senderId, clientId }])).length > 0;
+    if (isIt) return request;
+  }
+  return undefined;
+}
+
 export async function sendRequest(
   work: Work,
   caller: Member,
@@ -57,34 +75,23 @@ export async function sendRequest(
   const { toId, presetId, clientId } = input;
   await lockUsers(work, caller.id, toId);
   const other = await findVisibleProfile(work, caller.id, toId);
-  const pair = requestBetween(caller.id, toId);
-  const [repeated] = clientId
-    ? await db
-        .select()
-        .from(talkRequests)
-        .where(and(pair, eq(talkRequests.clientId, clientId)))
-    : [];
+  const repeated = clientId && (await findRepeated(work, caller.id, toId, clientId));
   if (repeated) return talkRequestOf(repeated, caller.profile, other, now);
 
-  await expireRequests(work, pair);
+  await expireRequests(work, requestBetween(caller.id, toId));
   const relation = await relationTo(work, caller, other);
 
   // Each has asked the other, so the thread opens with both presets, and costs no request.
   if (relation.state === 'received') {
-    const theirs = only(
-      await db
-        .update(talkRequests)
-        .set({ clientId: clientId ?? null })
-        .where(eq(talkRequests.id, relation.requestId))
-        .returning(),
-    );
+    const stillPending = and(eq(talkRequests.id, relation.requestId), eq(talkRequests.state, 'pending'));
+    const theirs = found(await db.select().from(talkRequests).where(stillPending).for('no key update'));
     const accepted = await acceptRequest(work, theirs, other, caller.profile);
-    const text = presetText(caller.profile.role, other.role, presetId);
     await deliverOne(work, {
       threadId: accepted.threadId as string,
       senderId: caller.id,
+      clientId: clientId ?? null,
       kind: 'text',
-      text,
+      text: presetText(caller.profile.role, other.role, presetId),
     });
     return talkRequestOf(accepted, caller.profile, other, now);
   }

@@ -1,7 +1,8 @@
-import { ApiError } from '@alumni/contract';
+import { ApiError, LIMITS } from '@alumni/contract';
 import type { Rule } from '@alumni/text-check';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Reportables } from '../../feature';
+import { DAY, shifted } from '../../platform/clock';
 import type { Work } from '../../platform/work';
 import { lockUsers } from '../accounts/locks';
 import { addToCase, type Target } from './cases';
@@ -29,6 +30,15 @@ export async function fileReport(
   if (!item) throw new ApiError('not_found');
   if (item.authorId === reporterId)
     throw new ApiError('not_allowed', { message: 'You cannot report yourself.' });
+
+  if (
+    (await work.db.$count(reports, and(theirs, gt(reports.createdAt, shifted(work.now, -DAY))))) >=
+    LIMITS.reportsPerDay
+  ) {
+    throw new ApiError('daily_limit', {
+      message: `You have sent ${LIMITS.reportsPerDay} reports within a day. You can still block, and report again tomorrow.`,
+    });
+  }
 
   const caseId = await addToCase(work, target, item.authorId, 'report', {
     text: item.text,

@@ -2,7 +2,7 @@ import { ApiError, DOCUMENT_KINDS, LIMITS, routes, verificationFields } from '@a
 import { eq, lte } from 'drizzle-orm';
 import type { Feature } from '../../feature';
 import { DAY, shifted } from '../../platform/clock';
-import { only } from '../../platform/database/queries';
+import { found, only } from '../../platform/database/queries';
 import { readForm } from '../attachments/intake';
 import { storeFiles } from '../attachments/storage';
 import { type ProfileRow, profiles } from '../profiles/tables';
@@ -60,7 +60,7 @@ export const verification: Feature = {
       requireWorker(profile);
       if (profile.isRecruiter || profile.recruiterRequestedAt) return ownProfileOf(profile);
       return ownProfileOf(
-        only(
+        found(
           await db
             .update(profiles)
             .set({ recruiterRequestedAt: now })

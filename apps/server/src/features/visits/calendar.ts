@@ -2,7 +2,7 @@ import { ApiError, PLACE_TYPE_NAMES, type Visit, VISIT_PURPOSE } from '@alumni/c
 import { eq } from 'drizzle-orm';
 import { createEvent } from 'ics';
 import type { Download } from '../../http/api';
-import { only } from '../../platform/database/queries';
+import { found } from '../../platform/database/queries';
 import type { Reading } from '../../platform/work';
 import { profiles } from '../profiles/tables';
 import { shownName } from '../profiles/view';
@@ -10,7 +10,7 @@ import { shownName } from '../profiles/view';
 export async function calendarFileOf({ db }: Reading, visit: Visit, userId: string): Promise<Download> {
   if (visit.state !== 'accepted')
     throw new ApiError('wrong_state', { message: 'Only an accepted visit can be added to a calendar.' });
-  const other = only(
+  const other = found(
     await db
       .select()
       .from(profiles)
