@@ -8,19 +8,25 @@ import {
   type Route,
   type Routes,
   type RouteOutput,
+  type ScreenedField,
   textFieldsOf,
 } from '@alumni/contract';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { z } from 'zod';
 import { fileFlags, type Target } from '../features/safety/cases';
 import { screen } from '../features/screening/screen';
 import type { Reading, Work } from '../platform/work';
 import type { Services } from '../services';
 import { admit, type Callers } from './access';
+import { limitUploadsAtOnce, lowerRateOf } from './rates';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Callers[Access];
+  }
+  interface FastifyContextConfig {
+    contract?: Route;
   }
 }
 
@@ -29,6 +35,8 @@ export interface Call<R extends Route> {
   params: Parsed<R, 'params'>;
   query: Parsed<R, 'query'>;
   body: Parsed<R, 'body'>;
+  /** What the checker doubted in the body's user text. Text that it refuses never reaches a handler. */
+  flags: ScreenedField[];
   request: FastifyRequest;
 }
 
@@ -40,9 +48,9 @@ export interface Download {
 
 type Answer<R> = R extends { response: 'file' } ? Download : RouteOutput<R>;
 
-/** Serves the contract's routes. The caller is admitted and the input validated before a handler runs. */
+/** Serves the contract's routes. Before a handler runs, the caller is admitted and the input validated and screened. */
 export interface Api {
-  /** For reads, and for writes that open their own transaction. The body may hold no user text. */
+  /** For reads, and for writes that open their own transaction and file the call's `flags` in it. */
   handle<R extends Route>(route: R, handler: (reading: Reading, call: Call<R>) => Promise<Answer<R>>): void;
   /** For the one route that joins the chat queue, which screens it as it does socket frames. */
   handleScreeningItself(
@@ -50,7 +58,7 @@ export interface Api {
     handler: (reading: Reading, call: Call<Routes['sendMessage']>) => Promise<Message>,
   ): void;
   /**
-   * Screens the body's user text, then runs the handler in a transaction. Flags are filed in the same one,
+   * Runs the handler in a transaction. Flags are filed in the same one,
    * against the item that `flagged` names, or else against the caller's profile.
    */
   write<R extends Route>(
@@ -62,18 +70,25 @@ export interface Api {
 
 export const DONE = { ok: true } as const;
 
-function schemaOf(route: Route): FastifySchema {
+function schemaOf({ params, query, body, response }: Route): FastifySchema {
   return {
-    summary: route.summary,
-    security: route.access === 'anyone' ? [] : [{ bearer: [] }],
-    ...(route.params && { params: route.params }),
-    ...(route.query && { querystring: route.query }),
-    ...(route.body && { body: route.body }),
-    ...(route.multipart && {
-      description: `Multipart, with the files: ${route.multipart.files.join(', ')}.`,
-    }),
-    response: { ...(route.response !== 'file' && { 200: route.response }), default: errorBodySchema },
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { ...(response !== 'file' && { 200: response }), default: errorBodySchema },
   };
+}
+
+/** The body's schema, if it holds user text. Throws if the route lets in text that would not be screened. */
+export function screenedPartOf({ path, params, query, multipart, body }: Route): z.ZodType | undefined {
+  if ([params, query, multipart?.fields].some((part) => part && textFieldsOf(part).length > 0))
+    throw new Error(`${path} takes user text outside its JSON body, where it would not be screened.`);
+  return body && textFieldsOf(body).length > 0 ? body : undefined;
+}
+
+function authorOf({ caller }: FastifyRequest): string {
+  if (!caller) throw new ApiError('signed_out');
+  return caller.id;
 }
 
 function sendDownload(reply: FastifyReply, { name, mediaType, content }: Download): FastifyReply {
@@ -82,49 +97,56 @@ function sendDownload(reply: FastifyReply, { name, mediaType, content }: Downloa
 
 export function createApi(app: FastifyInstance, services: Services): Api {
   const reading = (): Reading => ({ db: services.db, now: services.clock.now() });
+  const countCall = app.rateLimit();
+  const countUpload = limitUploadsAtOnce();
   app.decorateRequest('caller', null);
 
-  function serve<R extends Route>(route: R, answer: (call: Call<R>) => Promise<Answer<R>>): void {
+  function serve<R extends Route>(
+    route: R,
+    answer: (call: Call<R>) => Promise<Answer<R>>,
+    screens = true,
+  ): void {
+    const screened = screens ? screenedPartOf(route) : undefined;
     app.route({
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
-      onRequest: async (request, reply) => {
+      config: { contract: route, rateLimit: lowerRateOf(route, services.config.rateLimit) },
+      async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
         const token = request.headers.authorization?.match(/^bearer +(\S+)$/i)?.[1];
-        request.caller = await admit(reading(), route.access ?? 'member', token);
+        try {
+          request.caller = await admit(reading(), route.access ?? 'member', token);
+        } catch (refusal) {
+          // The hook that counts calls comes after this one, so it would miss these.
+          await countCall.call(this, request, reply);
+          throw refusal;
+        }
+        if (route.multipart) countUpload(request, reply);
       },
-      handler: async (request, reply) => {
+      async handler(request, reply) {
         const { caller, params, query, body } = request;
-        const result = await answer({ caller, params, query, body, request } as Call<R>);
+        const flags = screened ? await screen(services, authorOf(request), screened, body) : [];
+        const result = await answer({ caller, params, query, body, flags, request } as Call<R>);
         return route.response === 'file' ? sendDownload(reply, result as Download) : result;
       },
     });
   }
 
-  const carriesUserText = ({ body }: Route): boolean => body !== undefined && textFieldsOf(body).length > 0;
-
   return {
-    handle(route, handler) {
-      if (carriesUserText(route)) throw new Error(`${route.path} carries user text, so it needs api.write.`);
-      serve(route, (call) => handler(reading(), call));
-    },
+    handle: (route, handler) => serve(route, (call) => handler(reading(), call)),
 
-    handleScreeningItself: (route, handler) => serve(route, (call) => handler(reading(), call)),
+    handleScreeningItself: (route, handler) => serve(route, (call) => handler(reading(), call), false),
 
-    write(route, handler, flagged) {
-      const textSchema = carriesUserText(route) ? route.body : undefined;
-      serve(route, async (call) => {
-        if (!textSchema) return services.transact((work) => handler(work, call));
-        const author = call.request.caller;
-        if (!author) throw new ApiError('signed_out');
-        const flags = await screen(services, author.id, textSchema, call.body);
-        return services.transact(async (work) => {
+    write: (route, handler, flagged) =>
+      serve(route, (call) =>
+        services.transact(async (work) => {
           const answer = await handler(work, call);
-          await fileFlags(work, flagged?.(answer) ?? { type: 'user', id: author.id }, author.id, flags);
+          if (call.flags.length === 0) return answer;
+          const authorId = authorOf(call.request);
+          await fileFlags(work, flagged?.(answer) ?? { type: 'user', id: authorId }, authorId, call.flags);
           return answer;
-        });
-      });
-    },
+        }),
+      ),
   };
 }

@@ -2,8 +2,6 @@ import { ApiError, LIMITS } from '@alumni/contract';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import fastify, {
   LogController,
@@ -12,18 +10,16 @@ import fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { version } from '../../../../package.json';
 import { FEATURES } from '../features';
 import type { Services } from '../services';
 import { createApi } from './api';
 import { toApiError } from './errors';
+import { serveOpenApi } from './openapi';
 import { servePages } from './pages';
+import { limitRates } from './rates';
 import { serveSocket } from './socket';
-
-// Before they sign in, a whole campus may share one address.
-const SHARED_ADDRESS_FACTOR = 5;
 
 function sendError(failure: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const error = toApiError(failure, request.log);
@@ -58,13 +54,7 @@ async function addGuards(app: FastifyInstance, { config }: Services): Promise<vo
   });
   // Sessions are bearer tokens and never cookies, so another origin gains nothing by calling.
   await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
-  await app.register(rateLimit, {
-    timeWindow: '1 minute',
-    cache: 100_000,
-    keyGenerator: (request) => request.caller?.id ?? request.ip,
-    max: (request) => config.rateLimit * (request.caller ? 1 : SHARED_ADDRESS_FACTOR),
-    errorResponseBuilder: () => new ApiError('too_many_attempts'),
-  });
+  await limitRates(app, config.rateLimit);
 }
 
 /** The whole HTTP and socket interface, not yet listening. `beforeRoutes` may add hooks that every route passes. */
@@ -77,6 +67,8 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: services.config.logLevel !== 'debug' }),
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: LIMITS.transferTimeoutMs,
+    // Lets go of a download whose reader has stopped. Sockets have their own pulse.
+    connectionTimeout: LIMITS.transferTimeoutMs,
     trustProxy: services.config.trustProxy ?? false,
     frameworkErrors: sendError,
   });
@@ -85,25 +77,24 @@ export async function buildApp(
 
   await app.register(websocket, {
     options: { maxPayload: LIMITS.frameBytes },
+    errorHandler(err, socket, request) {
+      // A frame that is too large or malformed has closed its socket already, with a code that says so.
+      if ('code' in err && String(err.code).startsWith('WS_ERR_')) return;
+      request.log.warn({ err }, 'A socket failed');
+      socket.terminate();
+    },
     preClose: () => services.sockets.askAllToReconnect(),
   });
   await addGuards(app, services);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.fileBytes, files: 2, fields: 10, fieldSize: 4096 },
   });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Alumni Match', version },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await serveOpenApi(app);
 
   beforeRoutes?.(app);
   const api = createApi(app, services);
   for (const feature of FEATURES) feature.routes(api, services);
   serveSocket(app, services);
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   await servePages(app);
   return app;
 }

@@ -13,17 +13,20 @@ function describeError(error: unknown): object {
   };
 }
 
+/** A query string may hold a token or a search. */
+function withoutQuery(url: unknown): string {
+  return String(url).replace(/[?#].*/s, '');
+}
+
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino(
     {
       level,
       serializers: {
         err: describeError,
-        // A query string may hold a token or a search.
-        req: (request: { method: string; url: string }) => ({
-          method: request.method,
-          path: request.url.split('?')[0],
-        }),
+        req: ({ method, url }: { method: string; url: string }) => ({ method, path: withoutQuery(url) }),
+        // The socket plugin logs this when a socket is opened on the wrong path.
+        path: withoutQuery,
       },
       hooks: {
         // With no message of its own, pino would take the error's.

@@ -25,6 +25,7 @@ export const LIMITS = {
   requestLifeDays: 7,
   declineWaitDays: 30,
   offersPerDay: 20,
+  reportsPerDay: 100,
   freeOpenPostings: 1,
   monthlyPoints: 60,
   extraRequestPoints: 1,
@@ -44,5 +45,6 @@ export const LIMITS = {
   fileBytes: 10 * MB,
   imagePixels: 64_000_000,
   storedBytesPerUser: 500 * MB,
+  uploadsAtOnce: 4,
   socketsPerUser: 10,
 } as const;

@@ -12,6 +12,8 @@ export interface Route {
   summary: string;
   /** Defaults to `member`. */
   access?: Access;
+  /** Hashing is slow on purpose, so the route has a lower rate. */
+  hashesPassword?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

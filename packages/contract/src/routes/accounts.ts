@@ -12,9 +12,10 @@ export const email = exempt(
   'never shown to other users',
   z
     .string({ error: NOT_AN_EMAIL })
+    .trim()
+    .max(254, { error: NOT_AN_EMAIL, abort: true })
     .overwrite(tidy)
     .toLowerCase()
-    .max(254, { error: NOT_AN_EMAIL, abort: true })
     .regex(z.regexes.email, NOT_AN_EMAIL),
 );
 
@@ -76,6 +77,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/register',
     access: 'anyone',
+    hashesPassword: true,
     summary: 'Create an account and sign in',
     body: z.object({ email, password: newPassword }),
     response: signedIn,
@@ -84,6 +86,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/login',
     access: 'anyone',
+    hashesPassword: true,
     summary: 'Sign in',
     body: z.object({ email, password }),
     response: signedIn,
@@ -99,6 +102,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/password',
     access: 'active',
+    hashesPassword: true,
     summary: 'Change the password and end all other sessions',
     body: z.object({ currentPassword: password, newPassword }),
     response: done,
@@ -107,6 +111,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/reset',
     access: 'anyone',
+    hashesPassword: true,
     summary:
       'Set a new password with the one-time code of a /reset-password?code= link from the operator, and sign in',
     body: z.object({
