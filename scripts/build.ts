@@ -43,7 +43,10 @@ function precompress(folder: string): void {
 const BUILDERS: Record<string, (folder: string) => Promise<void>> = {
   async server(folder) {
     await bundle({
-      entryPoints: [join(folder, 'src/cli.ts')],
+      entryPoints: {
+        cli: join(folder, 'src/cli.ts'),
+        'database-thread': join(folder, 'src/platform/database/thread.ts'),
+      },
       outdir: join(folder, 'dist'),
       bundle: true,
       platform: 'node',

@@ -35,15 +35,15 @@ export interface Services {
 
 export type ServiceParts = Partial<Pick<Services, 'clock' | 'log' | 'database'>>;
 
-function openDatabase(config: Config, log: Logger): Promise<Database> {
+function openDatabase(config: Config): Promise<Database> {
   return config.databaseUrl
-    ? openPostgres(config.databaseUrl, PATHS.migrations, log)
+    ? openPostgres(config.databaseUrl, PATHS.migrations)
     : openEmbedded(config.dataDir, PATHS.migrations);
 }
 
 export async function openServices(config: Config, parts: ServiceParts = {}): Promise<Services> {
   const { clock = systemClock, log = createLogger(config.logLevel) } = parts;
-  const database = parts.database ?? (await openDatabase(config, log));
+  const database = parts.database ?? (await openDatabase(config));
   const { db } = database;
   const bus = new Bus(database);
   const transact = createTransact(db, bus, clock, (err) => log.error({ err }, 'Work after a commit failed'));

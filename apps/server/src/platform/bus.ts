@@ -47,7 +47,7 @@ export class Bus extends EventEmitter<{ events: [BusEvent[]] }> {
         if (!payload.startsWith(this.origin))
           this.emit('events', JSON.parse(payload.slice(this.origin.length)));
       },
-      onResume: () => this.emit('events', [{ kind: 'gap' }]),
+      onGap: () => this.emit('events', [{ kind: 'gap' }]),
     });
   }
 

@@ -13,8 +13,8 @@ export type Db = PgDatabase<RowsResult>;
 
 export interface Listener {
   onPayload(payload: string): void;
-  /** The connection was lost and is back, so payloads may have been missed. */
-  onResume(): void;
+  /** Listening has just begun or broken off, so payloads may have been missed. */
+  onGap(): void;
 }
 
 export interface Database {
