@@ -1,5 +1,5 @@
 import { ApiError, id, type Page, type PageQuery } from '@alumni/contract';
-import { desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
 export function readCursor<Position>(
@@ -27,7 +27,7 @@ export function toPage<Row, Item>(
   };
 }
 
-const timeAndId = z.tuple([
+export const timeAndId = z.tuple([
   z
     .string()
     .regex(/^\d{1,13}$/)
@@ -35,7 +35,7 @@ const timeAndId = z.tuple([
   id,
 ]);
 
-export interface NewestFirst {
+export interface TimePaging {
   where: SQL | undefined;
   orderBy: SQL[];
   limit: number;
@@ -43,11 +43,12 @@ export interface NewestFirst {
 }
 
 /** Keyset paging by a time and an id, whose cost does not grow with depth. */
-export function newestFirst(time: SQLWrapper, tieBreak: SQLWrapper, query: PageQuery): NewestFirst {
+function byTime(order: typeof asc, time: SQLWrapper, tieBreak: SQLWrapper, query: PageQuery): TimePaging {
+  const beyond = sql.raw(order === asc ? '>' : '<');
   const after = readCursor(timeAndId, query.cursor);
   return {
-    where: after && sql`(${time}, ${tieBreak}) < (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
-    orderBy: [desc(time), desc(tieBreak)],
+    where: after && sql`(${time}, ${tieBreak}) ${beyond} (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
+    orderBy: [order(time), order(tieBreak)],
     limit: query.limit + 1,
     page: (rows, keyOf, view) =>
       toPage(
@@ -57,4 +58,12 @@ export function newestFirst(time: SQLWrapper, tieBreak: SQLWrapper, query: PageQ
         view,
       ),
   };
+}
+
+export function newestFirst(time: SQLWrapper, tieBreak: SQLWrapper, query: PageQuery): TimePaging {
+  return byTime(desc, time, tieBreak, query);
+}
+
+export function oldestFirst(time: SQLWrapper, tieBreak: SQLWrapper, query: PageQuery): TimePaging {
+  return byTime(asc, time, tieBreak, query);
 }
