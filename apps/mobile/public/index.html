@@ -21,6 +21,14 @@
       #root {
         display: flex;
       }
+      /* Shown while the app's code is still on its way. */
+      #root:empty::before {
+        content: 'Opening Alumni Match…';
+        margin: auto;
+        font:
+          16px system-ui,
+          sans-serif;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f1720;

@@ -30,7 +30,8 @@ export function WhenField({
           width: '100%',
           minHeight: size.control,
           padding: `0 ${space.card}px`,
-          font: '16px system-ui, sans-serif',
+          // The stack that react-native-web gives every other text.
+          font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
           color: colors.text,
           backgroundColor: colors.card,
           border: `1px solid ${error ? colors.danger : colors.outline}`,

@@ -8,7 +8,7 @@ import { isGone, queryClient, refresh, routeKey } from '@/lib/query-cache';
 import { THREAD_ROUTES } from '@/lib/talks/stale-routes';
 import { canSend } from '@/lib/talks/talk-store';
 import { api } from '@/services/api';
-import { useTalks } from './use-talks';
+import { useTalkClient, useTalks } from './use-talks';
 
 function listedThread(id: string): Thread | undefined {
   const list = queryClient.getQueryData<InfiniteData<Page<Thread>>>(routeKey('listThreads'));
@@ -40,4 +40,10 @@ export function useMarkRead(threadId: string): void {
       () => undefined,
     );
   }, [threadId, onScreen, inFront, current, upTo]);
+}
+
+/** Loads a thread's messages, and keeps them current while the screen is open. */
+export function useWatchThread(id: string): void {
+  const client = useTalkClient();
+  useEffect(() => client.watch(id), [client, id]);
 }

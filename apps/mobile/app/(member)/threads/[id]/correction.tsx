@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { CorrectionForm } from '@/components/entry-sheets/entry-sheet-forms';
 import { StepGate } from '@/components/talks/step-gate';
 import { useTalks } from '@/hooks/talks/use-talks';
-import { useThread } from '@/hooks/talks/use-thread';
+import { useThread, useWatchThread } from '@/hooks/talks/use-thread';
 import { useProfile } from '@/hooks/use-account';
 
 export default function CorrectionPage(): ReactElement {
   const { id, sheet = '' } = useLocalSearchParams<{ id: string; sheet?: string }>();
   const { role } = useProfile();
+  useWatchThread(id);
   const request = useTalks(({ logs }) =>
     logs[id]?.messages.find(({ kind, entrySheet }) => kind === 'entry_sheet' && entrySheet?.id === sheet),
   );
