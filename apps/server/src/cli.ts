@@ -1,5 +1,6 @@
 import { program } from 'commander';
 import { version } from '../../../package.json';
+import { addAdminCommands } from './admin/commands';
 import { readConfig } from './platform/config';
 import { exitWithMessage } from './platform/operator-error';
 import { serve } from './serve';
@@ -8,11 +9,19 @@ import { openServices } from './services';
 program
   .name('alumni-match')
   .version(version)
-  .description('The Alumni Match server. Settings come from the environment.');
+  .description(
+    'The Alumni Match server. Settings, such as DATA_DIR and DATABASE_URL, come from the environment.',
+  )
+  .showHelpAfterError();
 
 program
-  .command('start', { isDefault: true })
-  .description('serve the API, the app and the console')
+  .command('start')
+  .description('serve the API, the app and the console (the default)')
   .action(async () => void (await serve(await openServices(readConfig(process.env)))));
 
-await program.parseAsync().catch(exitWithMessage);
+addAdminCommands(program);
+
+// Commander's own default command would take a mistyped one as its argument.
+const typed = process.argv.slice(2);
+const whenBare = process.env.npm_lifecycle_event === 'admin' ? '--help' : 'start';
+await program.parseAsync(typed.length > 0 ? typed : [whenBare], { from: 'user' }).catch(exitWithMessage);

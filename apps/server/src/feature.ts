@@ -1,5 +1,6 @@
 import type { TargetType } from '@alumni/contract';
 import type { Api } from './http/api';
+import type { Progress } from './platform/progress';
 import type { Reading, Work } from './platform/work';
 import type { Services } from './services';
 
@@ -7,7 +8,7 @@ import type { Services } from './services';
 export interface Job {
   name: string;
   every: 'minute' | 'night';
-  run(services: Services): Promise<void>;
+  run(services: Services, progress: Progress): Promise<void>;
 }
 
 /** How one kind of item is reported and taken down. */

@@ -1,10 +1,10 @@
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { Reportables } from './feature';
 import { FEATURES } from './features';
 import { WordListCache } from './features/screening/word-list';
 import { createMessageQueue, type MessageQueue } from './features/threads/sending';
 import { relayMessagesFromElsewhere } from './features/threads/relay';
+import { foreignUploadsWarning, ownsUploads } from './features/upkeep/uploads-claim';
 import { PATHS } from './paths';
 import { Bus } from './platform/bus';
 import { type Clock, systemClock } from './platform/clock';
@@ -12,7 +12,7 @@ import type { Config } from './platform/config';
 import { openEmbedded } from './platform/database/embedded';
 import { openPostgres } from './platform/database/postgres';
 import type { Database, Db } from './platform/database/types';
-import { FileStore } from './platform/file-store';
+import { type FileStore, uploadsIn } from './platform/file-store';
 import { createLogger } from './platform/logger';
 import { Sockets } from './platform/sockets';
 import { createTransact, type Transact } from './platform/work';
@@ -35,16 +35,17 @@ export interface Services {
 
 export type ServiceParts = Partial<Pick<Services, 'clock' | 'log' | 'database'>>;
 
-function openDatabase(config: Config): Promise<Database> {
-  return config.databaseUrl
-    ? openPostgres(config.databaseUrl, PATHS.migrations)
-    : openEmbedded(config.dataDir, PATHS.migrations);
+/** With no migrations folder, the tables are left as they are. */
+export function openDatabase({ databaseUrl, dataDir }: Config, migrationsFolder?: string): Promise<Database> {
+  return databaseUrl ? openPostgres(databaseUrl, migrationsFolder) : openEmbedded(dataDir, migrationsFolder);
 }
 
 export async function openServices(config: Config, parts: ServiceParts = {}): Promise<Services> {
   const { clock = systemClock, log = createLogger(config.logLevel) } = parts;
-  const database = parts.database ?? (await openDatabase(config));
+  const database = parts.database ?? (await openDatabase(config, PATHS.migrations));
   const { db } = database;
+  const files = uploadsIn(config.dataDir);
+  if (!(await ownsUploads(db, files))) log.warn(foreignUploadsWarning(files));
   const bus = new Bus(database);
   const transact = createTransact(db, bus, clock, (err) => log.error({ err }, 'Work after a commit failed'));
   const sockets = new Sockets(config.rateLimit);
@@ -71,7 +72,7 @@ export async function openServices(config: Config, parts: ServiceParts = {}): Pr
     sockets,
     wordList,
     messageQueue,
-    files: new FileStore(join(config.dataDir, 'uploads')),
+    files,
     reportables: Object.assign({}, ...FEATURES.map((feature) => feature.reportables)),
     close: async () => {
       await messageQueue.settled();

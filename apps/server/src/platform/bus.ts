@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { ServerFrame } from '@alumni/contract';
+import { CLOSE_CODES, type ServerFrame } from '@alumni/contract';
 import { sql } from 'drizzle-orm';
 import { recordset } from './database/queries';
 import type { Database, Db } from './database/types';
@@ -17,9 +17,24 @@ export type BusEvent =
 
 const CHANNEL = 'alumni_match';
 
-// NOTIFY takes under 8,000 bytes, and an event with two recipients and no text is under 400.
-const EVENTS_PER_PAYLOAD = 20;
-const RECIPIENTS_PER_EVENT = 2;
+// NOTIFY takes under 8,000 bytes, of which the sender's id and the brackets need a few.
+const PAYLOAD_BYTES = 7900;
+const RECIPIENTS_PER_EVENT = 100;
+
+const bytesOf = (event: BusEvent): number => Buffer.byteLength(JSON.stringify(event)) + 1;
+
+function fitForNotify(event: BusEvent): BusEvent[] {
+  if (event.kind !== 'frame') return [event];
+  const { to, frame } = event;
+  if (to !== 'everyone' && frame.type === 'message')
+    return [{ kind: 'message_elsewhere', to, messageId: frame.message.id }];
+  if (to !== 'everyone' && to.length > RECIPIENTS_PER_EVENT)
+    return chunks(to, RECIPIENTS_PER_EVENT).flatMap((some) => fitForNotify({ ...event, to: some }));
+  if (bytesOf(event) <= PAYLOAD_BYTES) return [event];
+  // Too large to carry. An app that reconnects fetches what it missed.
+  if (to === 'everyone') return [{ kind: 'gap' }];
+  return to.map((userId) => ({ kind: 'disconnect', userId, code: CLOSE_CODES.restarting }));
+}
 
 function chunks<Item>(items: readonly Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
@@ -27,11 +42,20 @@ function chunks<Item>(items: readonly Item[], size: number): Item[][] {
   );
 }
 
-function fitForNotify(event: BusEvent): BusEvent[] {
-  if (event.kind !== 'frame' || event.to === 'everyone') return [event];
-  if (event.frame.type === 'message')
-    return [{ kind: 'message_elsewhere', to: event.to, messageId: event.frame.message.id }];
-  return chunks(event.to, RECIPIENTS_PER_EVENT).map((to) => ({ ...event, to }));
+/** As few payloads as will hold the events, in order. */
+function pack(events: BusEvent[]): BusEvent[][] {
+  const payloads: BusEvent[][] = [];
+  let room = 0;
+  for (const event of events.flatMap(fitForNotify)) {
+    const bytes = bytesOf(event);
+    if (bytes > room) {
+      payloads.push([]);
+      room = PAYLOAD_BYTES;
+    }
+    payloads.at(-1)?.push(event);
+    room -= bytes;
+  }
+  return payloads;
 }
 
 export class Bus extends EventEmitter<{ events: [BusEvent[]] }> {
@@ -54,7 +78,7 @@ export class Bus extends EventEmitter<{ events: [BusEvent[]] }> {
   /** Runs inside the transaction, so that other processes hear of exactly what commits. */
   async tellOtherProcesses(transaction: Db, events: BusEvent[]): Promise<void> {
     if (!this.database.listen || events.length === 0) return;
-    const payloads = chunks(events.flatMap(fitForNotify), EVENTS_PER_PAYLOAD).map((chunk) => ({
+    const payloads = pack(events).map((chunk) => ({
       payload: this.origin + JSON.stringify(chunk),
     }));
     await transaction.execute(

@@ -74,3 +74,9 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     demo: false,
   };
 }
+
+/** The address that users reach, for printed links. */
+export function originOf({ publicUrl, host }: Config, port: number): string {
+  const shownHost = ['127.0.0.1', '0.0.0.0', '::', '::1'].includes(host) ? 'localhost' : host;
+  return publicUrl ?? `http://${shownHost}:${port}`;
+}

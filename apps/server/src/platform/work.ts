@@ -34,6 +34,7 @@ export function createTransact(
     for (let attempt = 1; ; attempt++) {
       const events: BusEvent[] = [];
       const followUps: (() => Promise<void>)[] = [];
+      let isCommitting = false;
       try {
         const result = await db.transaction(async (transaction) => {
           const outcome = await task({
@@ -43,12 +44,16 @@ export function createTransact(
             afterCommit: (followUp) => followUps.push(followUp),
           });
           await bus.tellOtherProcesses(transaction, events);
+          isCommitting = true;
           return outcome;
         });
+        isCommitting = false;
         if (events.length > 0) bus.emit('events', events);
         for (const followUp of followUps) await followUp().catch(onLateFailure);
         return result;
       } catch (error) {
+        // The commit may have gone through with its answer lost, and then these events are owed to someone.
+        if (isCommitting && events.length > 0) bus.emit('events', [{ kind: 'gap' }]);
         if (attempt === ATTEMPTS || !isDeadlock(error)) throw error;
       }
     }
