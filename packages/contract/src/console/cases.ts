@@ -1,129 +1,108 @@
 import { RULES } from '@alumni/text-check';
 import { z } from 'zod';
-import { suspensionSchema } from '../core/errors';
-import { byId, id, instant } from '../core/fields';
-import { LIMITS } from '../core/limits';
+import { byId, clientId, id, instant, pageOf } from '../core/fields';
 import type { RouteTable } from '../core/route';
 import { exemptText, isBlank } from '../core/text';
-import { TARGET_TYPES, yellowCardSchema } from '../routes/safety';
+import { TARGET_TYPES } from '../routes/safety';
 import { messageSchema } from '../routes/threads';
-import { BY_A_MODERATOR, decision, moderatorOnly } from './verification';
-
-const rule = z.enum(RULES).nullable();
-const reason = (optional: boolean): z.ZodString =>
-  exemptText(BY_A_MODERATOR, { label: 'a reason', max: LIMITS.reportReason, optional });
+import { logEntrySchema } from './log';
+import { decision, longPageQuery, markedTextSchema, read, reasonText } from './parts';
 
 export const PENALTIES = ['card', 'suspend', 'delete'] as const;
 export type Penalty = (typeof PENALTIES)[number];
 
-export const markedTextSchema = z.object({
-  text: z.string(),
-  spans: z.array(z.tuple([z.int(), z.int()])),
-  reasons: z.array(z.string()),
-});
-export type MarkedText = z.infer<typeof markedTextSchema>;
+export const CASE_QUEUES = ['reported', 'flagged'] as const;
+export type CaseQueue = (typeof CASE_QUEUES)[number];
 
-const caseSummary = z.object({
+/** Allowed phrases go out to every phone, so only a few of a user's words may become one. */
+export const LONGEST_QUOTED_PHRASE = 30;
+
+const rule = z.enum(RULES).nullable();
+
+export const caseSummarySchema = z.object({
   id: z.string(),
   targetType: z.enum(TARGET_TYPES),
   targetId: z.string(),
   authorId: z.string(),
+  authorName: z.string().nullable(),
   rule,
   state: z.enum(['open', 'actioned', 'dismissed']),
+  flagged: z.boolean(),
+  reportCount: z.int(),
+  /** Opened by refused texts alone, so there is nothing to remove. */
+  refusalsOnly: z.boolean(),
   removed: z.boolean(),
   openedAt: instant,
 });
-export type CaseSummary = z.infer<typeof caseSummary>;
+export type CaseSummary = z.infer<typeof caseSummarySchema>;
 
-const userSummary = z.object({ id: z.string(), email: z.string(), name: z.string().nullable() });
-
-export const userRecordSchema = userSummary.extend({
-  suspension: suspensionSchema.nullable(),
-  cards: z.array(yellowCardSchema),
-  cases: z.array(caseSummary),
+const caseDetailSchema = caseSummarySchema.extend({
+  snapshots: z.array(markedTextSchema),
+  reports: z.array(z.object({ rule, reason: z.string(), createdAt: instant })),
+  around: z.array(messageSchema),
+  /** What moderators have done about it, oldest first. */
+  actions: z.array(logEntrySchema),
 });
-export type UserRecord = z.infer<typeof userRecordSchema>;
-
-const read = { ...moderatorOnly, method: 'GET' } as const;
+export type CaseDetail = z.infer<typeof caseDetailSchema>;
 
 export const caseRoutes = {
   countQueues: {
     ...read,
     path: '/api/console/counts',
     summary: 'How much waits in each queue',
-    response: z.object({ verification: z.int(), reported: z.int(), flagged: z.int() }),
+    response: z.object({ verification: z.int(), reported: z.int(), flagged: z.int(), recruiters: z.int() }),
   },
   listCases: {
     ...read,
     path: '/api/console/cases',
-    summary: 'The first 100 open cases of a queue, worst and then oldest first',
-    query: z.object({ queue: z.enum(['reported', 'flagged']) }),
-    response: z.object({ items: z.array(caseSummary) }),
+    summary: 'The open cases of a queue, worst and then oldest first',
+    query: longPageQuery.extend({ queue: z.enum(CASE_QUEUES) }),
+    response: pageOf(caseSummarySchema),
   },
   getCase: {
     ...read,
     path: '/api/console/cases/:id',
     summary: 'A case with its text, reports and the messages around it. Each opening is logged',
     params: byId,
-    response: caseSummary.extend({
-      snapshots: z.array(markedTextSchema),
-      reports: z.array(z.object({ rule, reason: z.string() })),
-      around: z.array(messageSchema),
-    }),
+    response: caseDetailSchema,
   },
   getCaseFile: {
     ...read,
     path: '/api/console/cases/:id/messages/:messageId/file',
-    summary: 'The attachment of a message around a case',
+    summary: 'The attachment of a message around a case. Each opening is logged',
     params: z.object({ id, messageId: id }),
     response: 'file',
   },
   decideCase: {
     ...decision,
     path: '/api/console/cases/:id/decision',
-    summary: 'Decide a case, once. Neither removal nor a penalty dismisses it',
+    summary:
+      'Decide a case, once. With neither removal nor a penalty it is dismissed, and may allow a phrase',
     body: z
       .object({
         remove: z.boolean(),
         penalty: z.enum(PENALTIES).nullable(),
-        reason: reason(true).default(''),
+        reason: reasonText(true).default(''),
+        /** A few words of the flagged text. They are erased with their author's account. */
+        allow: exemptText('part of a text that has been screened', {
+          label: 'the phrase',
+          max: LONGEST_QUOTED_PHRASE,
+          singleLine: true,
+        }).optional(),
+        clientId,
       })
       .refine((body) => !body.penalty || !isBlank(body.reason), {
         path: ['reason'],
         error: 'Enter a reason.',
+      })
+      .refine((body) => body.allow === undefined || !(body.remove || body.penalty), {
+        path: ['allow'],
+        error: 'Only a dismissal can allow a phrase.',
       }),
   },
   undoRemoval: {
     ...decision,
     path: '/api/console/cases/:id/restore',
     summary: 'Bring back what a case removed',
-  },
-  findUsers: {
-    ...read,
-    path: '/api/console/users',
-    summary: 'Up to 100 users whose name or e-mail holds the text',
-    query: z.object({
-      text: exemptText('never stored', { label: 'a name or e-mail', max: 254, singleLine: true }),
-    }),
-    response: z.object({ items: z.array(userSummary) }),
-  },
-  getUser: {
-    ...read,
-    path: '/api/console/users/:id',
-    summary: 'A user’s cards, suspension and latest cases',
-    params: byId,
-    response: userRecordSchema,
-  },
-  penalise: {
-    ...decision,
-    path: '/api/console/users/:id/penalty',
-    summary: 'Card, suspend or delete a user',
-    body: z.object({ penalty: z.enum(PENALTIES, 'Choose a penalty.'), reason: reason(false) }),
-  },
-  liftSuspension: { ...decision, path: '/api/console/users/:id/lift', summary: 'End a suspension early' },
-  undoCard: {
-    ...decision,
-    path: '/api/console/cards/:id/undo',
-    summary: 'Take back a card, and the suspension that it brought',
   },
 } as const satisfies RouteTable;

@@ -1,60 +1,69 @@
 import { z } from 'zod';
-import { done, instant, pageOf, pageQuery } from '../core/fields';
+import { instant, pageOf } from '../core/fields';
+import { LIMITS } from '../core/limits';
 import type { RouteTable } from '../core/route';
-import { moderatorOnly, moderatorSchema, verificationRoutes } from './verification';
+import { exemptText } from '../core/text';
+import { email, newPassword, password } from '../routes/accounts';
+import { BY_A_MODERATOR, change, decision, longPageQuery, read } from './parts';
 
-export const ACTION_NAMES = {
-  open_document: 'Opened a document',
-  approve: 'Approved',
-  reject: 'Rejected',
-  grant_recruiter: 'Granted the recruiter flag',
-  revoke_recruiter: 'Withheld the recruiter flag',
-  open_case: 'Opened a case',
-  open_attachment: 'Opened an attachment',
-  open_user: 'Opened a user’s record',
-  dismiss: 'Dismissed a case',
-  remove: 'Removed content',
-  restore: 'Restored content',
-  card: 'Gave a yellow card',
-  undo_card: 'Took back a card',
-  suspend: 'Suspended',
-  lift: 'Lifted a suspension',
-  delete: 'Deleted an account',
-  change_words: 'Changed the word lists',
-  add_moderator: 'Added a moderator',
-} as const;
-export type LoggedAction = keyof typeof ACTION_NAMES;
+const moderatorSchema = z.object({ id: z.string(), name: z.string(), email: z.string() });
+const signedIn = z.object({ token: z.string(), moderator: moderatorSchema });
 
-const logEntry = z.object({
-  id: z.string(),
-  at: instant,
-  moderator: z.string(),
-  action: z.enum(Object.keys(ACTION_NAMES) as LoggedAction[]),
-  userId: z.string().nullable(),
+const colleagueSchema = moderatorSchema.extend({ createdAt: instant, shutOutAt: instant.nullable() });
+export type Colleague = z.infer<typeof colleagueSchema>;
+
+const newModerator = z.object({
+  name: exemptText(BY_A_MODERATOR, { label: 'a name', max: LIMITS.name, singleLine: true }),
+  email,
+  password: newPassword,
 });
 
 export const staffRoutes = {
+  createFirstModerator: {
+    method: 'POST',
+    path: '/api/console/setup',
+    access: 'anyone',
+    summary: 'Create the first moderator, with the code that the server printed',
+    body: newModerator.extend({ code: exemptText('a secret', { label: 'the set-up code', max: 100 }) }),
+    response: signedIn,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/api/console/login',
+    access: 'anyone',
+    summary: 'Sign in as a moderator',
+    body: z.object({ email, password }),
+    response: signedIn,
+  },
+  signOut: { ...change, path: '/api/console/logout', summary: 'End this moderator session' },
+  getModerator: {
+    ...read,
+    path: '/api/console/me',
+    summary: 'The moderator who is signed in',
+    response: moderatorSchema,
+  },
+  changePassword: {
+    ...change,
+    path: '/api/console/password',
+    summary: 'Change this moderator’s password and end their other sessions',
+    body: z.object({ currentPassword: password, newPassword }),
+  },
   listModerators: {
-    ...moderatorOnly,
-    method: 'GET',
+    ...read,
     path: '/api/console/moderators',
-    summary: 'Every moderator',
-    response: z.object({ items: z.array(moderatorSchema) }),
+    summary: 'Moderators past and present, oldest first',
+    query: longPageQuery,
+    response: pageOf(colleagueSchema),
   },
   addModerator: {
-    ...moderatorOnly,
-    method: 'POST',
+    ...change,
     path: '/api/console/moderators',
-    summary: 'Add a moderator',
-    body: verificationRoutes.createFirstModerator.body.omit({ code: true }),
-    response: done,
+    summary: 'Add a moderator, or let one who was shut out back in with a new password',
+    body: newModerator,
   },
-  listLog: {
-    ...moderatorOnly,
-    method: 'GET',
-    path: '/api/console/log',
-    summary: 'What moderators read and did, newest first',
-    query: pageQuery,
-    response: pageOf(logEntry),
+  shutOutModerator: {
+    ...decision,
+    path: '/api/console/moderators/:id/shut-out',
+    summary: 'End another moderator’s sessions and right to sign in. Their log entries stay',
   },
 } as const satisfies RouteTable;

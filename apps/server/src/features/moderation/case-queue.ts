@@ -1,127 +1,81 @@
-import { ApiError, LIMITS } from '@alumni/contract';
-import { type CaseSummary, consoleRoutes } from '@alumni/contract/console';
-import { and, desc, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
-import { type Api, DONE } from '../../http/api';
+import { LIMITS } from '@alumni/contract';
+import { type CaseQueue, consoleRoutes } from '@alumni/contract/console';
+import { and, asc, eq, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Api } from '../../http/api';
 import { found } from '../../platform/database/queries';
-import type { Db } from '../../platform/database/types';
+import { readCursor, timeAndId, toPage } from '../../platform/paging';
 import type { Services } from '../../services';
-import { lockUsers } from '../accounts/locks';
 import { downloadOf } from '../attachments/storage';
 import { files } from '../attachments/tables';
-import { type CaseRow, cases, reports, snapshots } from '../safety/tables';
-import { type MessageRow, messages } from '../threads/tables';
+import { cases, reports, snapshots } from '../safety/tables';
 import { viewMessages } from '../threads/view';
-import { submissions } from '../verification/tables';
-import { logAction } from './log';
-import { penalise } from './penalties';
+import { findCase, loadCases, messagesAround } from './case-view';
+import { changedSomething, loadLog, logAction } from './log';
+import { moderationLog } from './tables';
+import { countWaitingWorkers } from './verification-queue';
 
-// All of a private chat that a case opens to moderators.
-const MESSAGES_EACH_SIDE = 10;
+// Written as in the queues' indexes, with no parameter, so that the planner can match them.
+const inQueue = (queue: CaseQueue): SQL => sql`${cases.state} = 'open' and ${cases[queue]}`;
+const queueKey = sql`-${cases.severity}, ${cases.openedAt}, ${cases.id}`;
 
-const isOpen = eq(cases.state, 'open');
-const inQueue = (queue: 'reported' | 'flagged'): SQL | undefined => and(isOpen, eq(cases[queue], true));
+const queuePosition = z.tuple([z.string().regex(/^\d$/).transform(Number), ...timeAndId.def.items]);
 
-export function summaryOf(row: CaseRow): CaseSummary {
-  return { ...row, openedAt: row.openedAt.toISOString() };
-}
-
-async function findCase(db: Db, id: string): Promise<CaseRow> {
-  return found(await db.select().from(cases).where(eq(cases.id, id)));
-}
-
-async function messagesAround(db: Db, { targetType, targetId }: CaseRow): Promise<MessageRow[]> {
-  const [target] =
-    targetType === 'message' ? await db.select().from(messages).where(eq(messages.id, targetId)) : [];
-  if (!target) return [];
-  const inThread = eq(messages.threadId, target.threadId);
-  const before = await db
-    .select()
-    .from(messages)
-    .where(and(inThread, lt(messages.sentAt, target.sentAt)))
-    .orderBy(desc(messages.sentAt))
-    .limit(MESSAGES_EACH_SIDE);
-  const after = await db
-    .select()
-    .from(messages)
-    .where(and(inThread, gt(messages.sentAt, target.sentAt)))
-    .orderBy(messages.sentAt)
-    .limit(MESSAGES_EACH_SIDE);
-  return [...before.reverse(), target, ...after];
+function pastCursor(cursor: string | undefined): SQL | undefined {
+  const position = readCursor(queuePosition, cursor);
+  if (!position) return undefined;
+  const [severity, openedAt, id] = position;
+  return sql`(${queueKey}) > (${-severity}::int, ${openedAt.toISOString()}::timestamptz, ${id}::uuid)`;
 }
 
 export function caseRoutes(api: Api, services: Services): void {
   api.handle(consoleRoutes.countQueues, async ({ db }) => ({
-    verification: await db.$count(submissions, isNull(submissions.decidedAt)),
+    ...(await countWaitingWorkers(db)),
     reported: await db.$count(cases, inQueue('reported')),
     flagged: await db.$count(cases, inQueue('flagged')),
   }));
 
-  api.handle(consoleRoutes.listCases, async ({ db }, { query }) => ({
-    items: (
-      await db
-        .select()
-        .from(cases)
-        .where(inQueue(query.queue))
-        .orderBy(desc(cases.severity), cases.openedAt, cases.id)
-        .limit(LIMITS.maxPageSize)
-    ).map(summaryOf),
-  }));
+  api.handle(consoleRoutes.listCases, async ({ db }, { query: { queue, cursor, limit } }) =>
+    toPage(
+      await loadCases(db, {
+        where: and(inQueue(queue), pastCursor(cursor)),
+        orderBy: [queueKey],
+        limit: limit + 1,
+      }),
+      limit,
+      ({ severity, openedAt, id }) => [severity, Date.parse(openedAt), id],
+      (summary) => summary,
+    ),
+  );
 
-  api.handle(consoleRoutes.getCase, async (reading, { caller, params }) => {
+  api.handle(consoleRoutes.getCase, async (reading, { caller, params: { id } }) => {
     const { db } = reading;
-    const row = await findCase(db, params.id);
-    await logAction(reading, caller, 'open_case', row.authorId);
+    const summary = await findCase(db, id);
+    await logAction(reading, caller, 'open_case', { userId: summary.authorId, caseId: id });
+    const filed = await db.select().from(reports).where(eq(reports.caseId, id)).orderBy(reports.createdAt);
     return {
-      ...summaryOf(row),
-      snapshots: await db
-        .select()
-        .from(snapshots)
-        .where(eq(snapshots.caseId, row.id))
-        .orderBy(snapshots.takenAt),
-      reports: await db.select().from(reports).where(eq(reports.caseId, row.id)).orderBy(reports.createdAt),
-      around: await viewMessages(db, await messagesAround(db, row)),
+      ...summary,
+      snapshots: await db.select().from(snapshots).where(eq(snapshots.caseId, id)).orderBy(snapshots.takenAt),
+      reports: filed.map(({ rule, reason, createdAt }) => ({
+        rule,
+        reason,
+        createdAt: createdAt.toISOString(),
+      })),
+      around: await viewMessages(db, await messagesAround(db, summary)),
+      actions: await loadLog(db, {
+        where: and(eq(moderationLog.caseId, id), changedSomething),
+        orderBy: [asc(moderationLog.at)],
+        limit: LIMITS.maxPageSize,
+      }),
     };
   });
 
   api.handle(consoleRoutes.getCaseFile, async (reading, { caller, params }) => {
     const around = await messagesAround(reading.db, await findCase(reading.db, params.id));
-    const fileId = found(
-      around.flatMap(({ id, attachmentId }) => (id === params.messageId && attachmentId) || []),
-    );
+    const shown = around.filter(({ id, removed }) => id === params.messageId && !removed);
+    const fileId = found(shown.flatMap(({ attachmentId }) => attachmentId ?? []));
     const file = found(await reading.db.select().from(files).where(eq(files.id, fileId)));
-    await logAction(reading, caller, 'open_attachment', file.ownerId);
+    await logAction(reading, caller, 'open_attachment', { userId: file.ownerId, caseId: params.id });
     return downloadOf(services.files, file);
-  });
-
-  api.write(consoleRoutes.decideCase, async (work, { caller, params, body: { remove, penalty, reason } }) => {
-    const { id, authorId, targetType, targetId } = await findCase(work.db, params.id);
-    await lockUsers(work, authorId);
-    const state = remove || penalty ? 'actioned' : 'dismissed';
-    const decided = await work.db
-      .update(cases)
-      .set({ state, removed: remove, decidedAt: work.now })
-      .where(and(eq(cases.id, id), isOpen))
-      .returning();
-    if (decided.length === 0)
-      throw new ApiError('wrong_state', { message: 'This case has already been decided.' });
-
-    if (remove) await services.reportables[targetType]?.setRemoved(work, targetId, true);
-    if (remove || !penalty) await logAction(work, caller, remove ? 'remove' : 'dismiss', authorId);
-    if (penalty)
-      await penalise(work, services.files, caller, { userId: authorId, penalty, reason, caseId: id });
-    return DONE;
-  });
-
-  api.write(consoleRoutes.undoRemoval, async (work, { caller, params }) => {
-    const { authorId, targetType, targetId } = found(
-      await work.db
-        .update(cases)
-        .set({ removed: false })
-        .where(and(eq(cases.id, params.id), eq(cases.removed, true)))
-        .returning(),
-    );
-    await services.reportables[targetType]?.setRemoved(work, targetId, false);
-    await logAction(work, caller, 'restore', authorId);
-    return DONE;
   });
 }

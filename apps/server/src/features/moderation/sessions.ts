@@ -1,7 +1,12 @@
-import { and, eq, gt } from 'drizzle-orm';
-import { digest } from '../../platform/secrets';
+import { and, eq, gt, isNull, lte, ne } from 'drizzle-orm';
+import { HOUR, shifted } from '../../platform/clock';
+import { digest, newToken } from '../../platform/secrets';
 import type { Reading } from '../../platform/work';
 import { moderators, moderatorSessions } from './tables';
+
+const SESSION_LIFE = 12 * HOUR;
+
+export const isOnStaff = isNull(moderators.shutOutAt);
 
 export interface Moderator {
   id: string;
@@ -20,6 +25,28 @@ export async function findModerator({ db, now }: Reading, token: string): Promis
     })
     .from(moderatorSessions)
     .innerJoin(moderators, eq(moderators.id, moderatorSessions.moderatorId))
-    .where(and(eq(moderatorSessions.tokenDigest, digest(token)), gt(moderatorSessions.endsAt, now)));
+    .where(
+      and(eq(moderatorSessions.tokenDigest, digest(token)), gt(moderatorSessions.endsAt, now), isOnStaff),
+    );
   return moderator;
+}
+
+export async function startSession({ db, now }: Reading, moderatorId: string): Promise<string> {
+  const token = newToken();
+  await db.delete(moderatorSessions).where(lte(moderatorSessions.endsAt, now));
+  await db
+    .insert(moderatorSessions)
+    .values({ moderatorId, tokenDigest: digest(token), endsAt: shifted(now, SESSION_LIFE) });
+  return token;
+}
+
+export async function endSessions({ db }: Reading, moderatorId: string, keptId?: string): Promise<void> {
+  await db
+    .delete(moderatorSessions)
+    .where(
+      and(
+        eq(moderatorSessions.moderatorId, moderatorId),
+        keptId ? ne(moderatorSessions.id, keptId) : undefined,
+      ),
+    );
 }

@@ -1,24 +1,14 @@
 import { ApiError } from '@alumni/contract';
 import { consoleRoutes } from '@alumni/contract/console';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
-import { HOUR, shifted } from '../../platform/clock';
 import { only } from '../../platform/database/queries';
 import { digest, newToken } from '../../platform/secrets';
-import type { Reading } from '../../platform/work';
 import type { Services } from '../../services';
 import { acceptPassword, checkPassword } from '../accounts/credentials';
+import { logAction } from './log';
+import { endSessions, isOnStaff, startSession } from './sessions';
 import { moderators, moderatorSessions, setupCodes } from './tables';
-
-const SESSION_LIFE = 12 * HOUR;
-
-async function startSession({ db, now }: Reading, moderatorId: string): Promise<string> {
-  const token = newToken();
-  await db
-    .insert(moderatorSessions)
-    .values({ moderatorId, tokenDigest: digest(token), endsAt: shifted(now, SESSION_LIFE) });
-  return token;
-}
 
 /** Null once a moderator exists. The code rides in the fragment, which no server or proxy logs. */
 export async function firstModeratorLink({ db }: Services, origin: string): Promise<string | null> {
@@ -53,7 +43,10 @@ export function signInRoutes(api: Api, { transact }: Services): void {
   });
 
   api.handle(consoleRoutes.signIn, async (reading, { body: { email, password }, request }) => {
-    const [moderator] = await reading.db.select().from(moderators).where(eq(moderators.email, email));
+    const [moderator] = await reading.db
+      .select()
+      .from(moderators)
+      .where(and(eq(moderators.email, email), isOnStaff));
     const matches = await checkPassword(reading, {
       account: `moderator ${email}`,
       address: request.ip,
@@ -62,6 +55,27 @@ export function signInRoutes(api: Api, { transact }: Services): void {
     });
     if (!moderator || !matches) throw new ApiError('wrong_credentials');
     return { token: await startSession(reading, moderator.id), moderator };
+  });
+
+  api.handle(consoleRoutes.getModerator, async (_, { caller }) => caller);
+
+  api.handle(consoleRoutes.changePassword, async (reading, { caller, body, request }) => {
+    const isCaller = eq(moderators.id, caller.id);
+    const matches = await checkPassword(reading, {
+      account: `moderator ${caller.email}`,
+      address: request.ip,
+      password: body.currentPassword,
+      storedHash: only(await reading.db.select().from(moderators).where(isCaller)).passwordHash,
+    });
+    if (!matches)
+      throw ApiError.atField('invalid_input', 'currentPassword', 'This is not your current password.');
+    const passwordHash = await acceptPassword(body.newPassword, 'newPassword');
+    return transact(async (work) => {
+      await work.db.update(moderators).set({ passwordHash }).where(isCaller);
+      await endSessions(work, caller.id, caller.sessionId);
+      await logAction(work, caller, 'change_password');
+      return DONE;
+    });
   });
 
   api.write(consoleRoutes.signOut, async ({ db }, { caller }) => {

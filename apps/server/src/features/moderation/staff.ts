@@ -1,47 +1,76 @@
 import { ApiError } from '@alumni/contract';
 import { consoleRoutes } from '@alumni/contract/console';
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
-import { newestFirst } from '../../platform/paging';
+import { found } from '../../platform/database/queries';
 import type { Services } from '../../services';
 import { acceptPassword } from '../accounts/credentials';
 import { logAction } from './log';
-import { moderationLog, moderators } from './tables';
+import { oldestFirst } from './selection';
+import { endSessions, isOnStaff } from './sessions';
+import { moderators } from './tables';
 
 export function staffRoutes(api: Api, { transact }: Services): void {
-  api.handle(consoleRoutes.listModerators, async ({ db }) => ({
-    items: await db.select().from(moderators).orderBy(moderators.createdAt),
-  }));
+  api.handle(consoleRoutes.listModerators, async ({ db }, { query }) => {
+    const paging = oldestFirst(moderators.createdAt, moderators.id, query);
+    return paging.page(
+      await db
+        .select()
+        .from(moderators)
+        .where(paging.where)
+        .orderBy(...paging.orderBy)
+        .limit(paging.limit),
+      ({ createdAt, id }) => [createdAt, id],
+      ({ id, name, email, createdAt, shutOutAt }) => ({
+        id,
+        name,
+        email,
+        createdAt: createdAt.toISOString(),
+        shutOutAt: shutOutAt?.toISOString() ?? null,
+      }),
+    );
+  });
 
   api.handle(consoleRoutes.addModerator, async (_, { caller, body: { name, email, password } }) => {
     const passwordHash = await acceptPassword(password, 'password');
     return transact(async (work) => {
-      const added = await work.db
+      const [added] = await work.db
         .insert(moderators)
         .values({ name, email, passwordHash, createdAt: work.now })
-        .onConflictDoNothing()
+        .onConflictDoUpdate({
+          target: moderators.email,
+          set: { name, passwordHash, shutOutAt: null },
+          setWhere: not(isOnStaff),
+        })
         .returning();
-      if (added.length === 0)
+      if (!added)
         throw ApiError.atField('email_taken', 'email', 'A moderator with this e-mail already exists.');
-      await logAction(work, caller, 'add_moderator', null);
+      await logAction(work, caller, 'add_moderator', { colleagueId: added.id });
       return DONE;
     });
   });
 
-  api.handle(consoleRoutes.listLog, async ({ db }, { query }) => {
-    const { id, at, action, userId, moderatorId } = moderationLog;
-    const paging = newestFirst(at, id, query);
-    const rows = await db
-      .select({ id, at, action, userId, moderator: moderators.name })
-      .from(moderationLog)
-      .innerJoin(moderators, eq(moderators.id, moderatorId))
-      .where(paging.where)
-      .orderBy(...paging.orderBy)
-      .limit(paging.limit);
-    return paging.page(
-      rows,
-      (row) => [row.at, row.id],
-      (row) => ({ ...row, at: row.at.toISOString() }),
+  api.write(consoleRoutes.shutOutModerator, async (work, { caller, params }) => {
+    if (params.id === caller.id)
+      throw new ApiError('not_allowed', { message: 'Ask another moderator to shut you out.' });
+    // Two who shut each other out take turns here, so that one of them always remains.
+    const staff = await work.db
+      .select()
+      .from(moderators)
+      .where(isOnStaff)
+      .orderBy(moderators.id)
+      .for('no key update');
+    if (!staff.some(({ id }) => id === caller.id)) throw new ApiError('signed_out');
+    found(
+      await work.db
+        .update(moderators)
+        .set({ shutOutAt: work.now })
+        .where(and(eq(moderators.id, params.id), isOnStaff))
+        .returning(),
+      'This moderator has already been shut out.',
     );
+    await endSessions(work, params.id);
+    await logAction(work, caller, 'shut_out', { colleagueId: params.id });
+    return DONE;
   });
 }

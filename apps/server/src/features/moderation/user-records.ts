@@ -1,67 +1,63 @@
-import { LIMITS } from '@alumni/contract';
-import { consoleRoutes } from '@alumni/contract/console';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { LIMITS, type Page, type PageQuery } from '@alumni/contract';
+import { type CaseSummary, consoleRoutes } from '@alumni/contract/console';
+import { and, eq } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
 import { found } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/types';
+import { newestFirst } from '../../platform/paging';
 import type { Services } from '../../services';
 import { users } from '../accounts/tables';
 import { profiles } from '../profiles/tables';
-import { cardsHeldBy } from '../safety/standing';
-import { cases, suspensions, yellowCards } from '../safety/tables';
-import { summaryOf } from './case-queue';
-import { logAction } from './log';
-import { liftSuspension, penalise, undoCard } from './penalties';
+import { ownProfileOf } from '../profiles/view';
+import { cases, suspensions } from '../safety/tables';
+import { loadCases } from './case-view';
+import { isRepeat, logAction } from './log';
+import { cardsOf, liftSuspension, penalise, suspensionOf, undoCard } from './penalties';
+import { lookUpUsers } from './user-lookup';
 
-const identity = { id: users.id, email: users.email, name: profiles.displayName };
-const withProfile = eq(profiles.userId, users.id);
+async function casesAbout(db: Db, userId: string, query: PageQuery): Promise<Page<CaseSummary>> {
+  const paging = newestFirst(cases.openedAt, cases.id, query);
+  return paging.page(
+    await loadCases(db, { ...paging, where: and(eq(cases.authorId, userId), paging.where) }),
+    ({ openedAt, id }) => [new Date(openedAt), id],
+    (summary) => summary,
+  );
+}
 
 export function userRoutes(api: Api, { files }: Services): void {
-  api.handle(consoleRoutes.findUsers, async ({ db }, { query }) => {
-    const holdsText = sql`strpos(lower(concat(${users.email}, ' ', ${profiles.displayName})), lower(${query.text})) > 0`;
-    return {
-      items: await db
-        .select(identity)
-        .from(users)
-        .leftJoin(profiles, withProfile)
-        .where(holdsText)
-        .orderBy(users.email)
-        .limit(LIMITS.maxPageSize),
-    };
+  api.handle(consoleRoutes.findUsers, async (reading, { caller, query }) => {
+    await logAction(reading, caller, 'find_users');
+    return lookUpUsers(reading, query);
   });
 
   api.handle(consoleRoutes.getUser, async (reading, { caller, params: { id } }) => {
     const { db, now } = reading;
-    const user = found(
-      await db.select(identity).from(users).leftJoin(profiles, withProfile).where(eq(users.id, id)),
+    const { users: user, profiles: profile } = found(
+      await db.select().from(users).leftJoin(profiles, eq(profiles.userId, users.id)).where(eq(users.id, id)),
       'This account has been deleted.',
     );
-    await logAction(reading, caller, 'open_user', id);
-    const [suspension] = await db
-      .select()
-      .from(suspensions)
-      .where(and(eq(suspensions.userId, id), gt(suspensions.until, now)));
-    const cards = await db
-      .select()
-      .from(yellowCards)
-      .where(cardsHeldBy(id))
-      .orderBy(desc(yellowCards.createdAt));
+    await logAction(reading, caller, 'open_user', { userId: id });
+    const [suspension] = await db.select().from(suspensions).where(suspensionOf(id, now));
     return {
-      ...user,
+      id,
+      email: user.email,
+      name: profile?.displayName ?? null,
+      joinedAt: user.createdAt.toISOString(),
+      profile: profile && ownProfileOf(profile),
       suspension: suspension ? { reason: suspension.reason, until: suspension.until.toISOString() } : null,
-      cards: cards.map((card) => ({ ...card, createdAt: card.createdAt.toISOString() })),
-      cases: (
-        await db
-          .select()
-          .from(cases)
-          .where(eq(cases.authorId, id))
-          .orderBy(desc(cases.openedAt))
-          .limit(LIMITS.pageSize)
-      ).map(summaryOf),
+      cards: (await cardsOf(reading, id)).map((card) => ({
+        ...card,
+        createdAt: card.createdAt.toISOString(),
+      })),
+      cases: (await casesAbout(db, id, { limit: LIMITS.pageSize })).items,
     };
   });
 
+  api.handle(consoleRoutes.listUserCases, ({ db }, { params, query }) => casesAbout(db, params.id, query));
+
   api.write(consoleRoutes.penalise, async (work, { caller, params, body }) => {
-    await penalise(work, files, caller, { userId: params.id, ...body });
+    if (!(await isRepeat(work, caller, body.clientId)))
+      await penalise(work, files, caller, { userId: params.id, ...body });
     return DONE;
   });
 

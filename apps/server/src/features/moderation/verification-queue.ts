@@ -1,10 +1,10 @@
-import { LIMITS } from '@alumni/contract';
 import { consoleRoutes, type Submission } from '@alumni/contract/console';
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, or } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
 import { found, isAnyOf } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/types';
 import { newestFirst } from '../../platform/paging';
-import { announceChange, type Reading } from '../../platform/work';
+import { announceChange } from '../../platform/work';
 import type { Services } from '../../services';
 import { downloadOf } from '../attachments/storage';
 import { files } from '../attachments/tables';
@@ -13,18 +13,28 @@ import { ownProfileOf } from '../profiles/view';
 import { decideVerification } from '../verification/decisions';
 import { documents, submissions } from '../verification/tables';
 import { logAction } from './log';
+import { oldestFirst, onlyRow, type Selection } from './selection';
 
 const undecided = isNull(submissions.decidedAt);
 const approved = eq(profiles.verifyStatus, 'approved');
+const asksToRecruit = isNotNull(profiles.recruiterRequestedAt);
+const recruits = eq(profiles.isRecruiter, true);
 
-async function longestWaiting({ db }: Reading): Promise<Submission[]> {
+export async function countWaitingWorkers(db: Db): Promise<{ verification: number; recruiters: number }> {
+  return {
+    verification: await db.$count(submissions, undecided),
+    recruiters: await db.$count(profiles, and(approved, asksToRecruit, not(recruits))),
+  };
+}
+
+async function loadSubmissions(db: Db, { where, orderBy, limit }: Selection): Promise<Submission[]> {
   const rows = await db
     .select()
     .from(submissions)
     .innerJoin(profiles, eq(profiles.userId, submissions.userId))
-    .where(undecided)
-    .orderBy(submissions.submittedAt)
-    .limit(LIMITS.maxPageSize);
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
   const attached = await db
     .select({
       submissionId: documents.submissionId,
@@ -40,20 +50,39 @@ async function longestWaiting({ db }: Reading): Promise<Submission[]> {
         rows.map((row) => row.submissions.id),
       ),
     );
-  return rows.map(({ submissions: { id, legalName, submittedAt }, profiles: profile }) => ({
-    id,
-    legalName,
-    submittedAt: submittedAt.toISOString(),
-    profile: ownProfileOf(profile),
-    documents: attached.filter(({ submissionId }) => submissionId === id),
-  }));
+  return rows.map(
+    ({ submissions: { id, userId, legalName, submittedAt, decidedAt }, profiles: profile }) => ({
+      id,
+      userId,
+      legalName,
+      submittedAt: submittedAt.toISOString(),
+      decidedAt: decidedAt?.toISOString() ?? null,
+      profile: ownProfileOf(profile),
+      documents: attached.filter(({ submissionId }) => submissionId === id),
+    }),
+  );
 }
 
 export function verificationRoutes(api: Api, services: Services): void {
-  api.handle(consoleRoutes.listSubmissions, async (reading) => ({
-    items: await longestWaiting(reading),
-    waiting: await reading.db.$count(submissions, undecided),
-  }));
+  api.handle(consoleRoutes.listSubmissions, async ({ db }, { query }) => {
+    const paging = oldestFirst(submissions.submittedAt, submissions.id, query);
+    const rows = await loadSubmissions(db, { ...paging, where: and(undecided, paging.where) });
+    return {
+      ...paging.page(
+        rows,
+        ({ submittedAt, id }) => [new Date(submittedAt), id],
+        (row) => row,
+      ),
+      waiting: await db.$count(submissions, undecided),
+    };
+  });
+
+  api.handle(consoleRoutes.getSubmission, async ({ db }, { params }) =>
+    found(
+      await loadSubmissions(db, onlyRow(submissions.id, params.id)),
+      'These documents have been replaced or erased.',
+    ),
+  );
 
   api.handle(consoleRoutes.getDocument, async (reading, { caller, params }) => {
     const { files: file } = found(
@@ -63,34 +92,34 @@ export function verificationRoutes(api: Api, services: Services): void {
         .innerJoin(documents, eq(documents.fileId, files.id))
         .where(eq(files.id, params.id)),
     );
-    await logAction(reading, caller, 'open_document', file.ownerId);
+    await logAction(reading, caller, 'open_document', { userId: file.ownerId });
     return downloadOf(services.files, file);
   });
 
   api.write(consoleRoutes.approve, async (work, { caller, params, body }) => {
     const userId = await decideVerification(work, params.id, { approve: true, ...body });
-    await logAction(work, caller, 'approve', userId);
-    if (body.recruiter) await logAction(work, caller, 'grant_recruiter', userId);
+    await logAction(work, caller, 'approve', { userId });
+    if (body.recruiter) await logAction(work, caller, 'grant_recruiter', { userId });
     return DONE;
   });
 
   api.write(consoleRoutes.reject, async (work, { caller, params, body }) => {
-    await logAction(
-      work,
-      caller,
-      'reject',
-      await decideVerification(work, params.id, { approve: false, ...body }),
-    );
+    const userId = await decideVerification(work, params.id, { approve: false, ...body });
+    await logAction(work, caller, 'reject', { userId });
     return DONE;
   });
 
   api.handle(consoleRoutes.listRecruiters, async ({ db }, { query }) => {
     const paging = newestFirst(profiles.rulesAcceptedAt, profiles.userId, query);
-    const holdsOrAsks = or(eq(profiles.isRecruiter, true), isNotNull(profiles.recruiterRequestedAt));
+    const wanted = {
+      asking: and(asksToRecruit, not(recruits)),
+      holding: recruits,
+      both: or(recruits, asksToRecruit),
+    };
     const rows = await db
       .select()
       .from(profiles)
-      .where(and(approved, holdsOrAsks, paging.where))
+      .where(and(approved, wanted[query.only ?? 'both'], paging.where))
       .orderBy(...paging.orderBy)
       .limit(paging.limit);
     return paging.page(
@@ -108,7 +137,7 @@ export function verificationRoutes(api: Api, services: Services): void {
         .where(and(approved, eq(profiles.userId, params.id)))
         .returning(),
     );
-    await logAction(work, caller, body.recruiter ? 'grant_recruiter' : 'revoke_recruiter', userId);
+    await logAction(work, caller, body.recruiter ? 'grant_recruiter' : 'revoke_recruiter', { userId });
     announceChange(work, [userId], 'account');
     return DONE;
   });

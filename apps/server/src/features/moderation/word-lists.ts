@@ -1,70 +1,101 @@
-import { ApiError, tidy } from '@alumni/contract';
-import { consoleRoutes } from '@alumni/contract/console';
+import { ApiError, countCharacters, matchKey, type Parsed, tidy } from '@alumni/contract';
+import { type ConsoleRoutes, consoleRoutes, LONGEST_LISTED_PHRASE } from '@alumni/contract/console';
 import { type ListEntry, termKey } from '@alumni/text-check';
-import { sql } from 'drizzle-orm';
+import { z } from 'zod';
 import { type Api, DONE } from '../../http/api';
-import { announceChange } from '../../platform/work';
+import { readCursor, toPage } from '../../platform/paging';
+import { digest } from '../../platform/secrets';
 import type { Services } from '../../services';
-import { wordListChanges } from '../screening/tables';
+import { changeWords, type WordChange } from '../screening/word-changes';
+import type { ListedWord, WordList } from '../screening/word-list';
 import { logAction } from './log';
 import type { Moderator } from './sessions';
 
-const LONGEST_PHRASE = 200;
-
 function keyOf(text: string, field: string): string {
-  const key = text.length <= LONGEST_PHRASE && termKey(text);
-  if (!key)
-    throw ApiError.atField(
-      'invalid_input',
-      field,
-      `“${text.slice(0, 30)}” needs a letter or digit, and at most ${LONGEST_PHRASE} characters.`,
-    );
-  return key;
+  const key = countCharacters(text) <= LONGEST_LISTED_PHRASE && termKey(text);
+  if (key) return key;
+  throw ApiError.atField(
+    'invalid_input',
+    field,
+    `“${[...text].slice(0, 30).join('')}” needs a letter or digit, and at most ${LONGEST_LISTED_PHRASE} characters.`,
+  );
+}
+
+function changeOf(
+  { words }: WordList,
+  { lines, list, rule, replaces }: Parsed<ConsoleRoutes['saveWords'], 'body'>,
+): WordChange {
+  const replaced = replaces === undefined ? undefined : words.get(termKey(replaces));
+  const typed = lines
+    .split(/[\r\n]+/)
+    .map(tidy)
+    .filter(Boolean);
+  const save = [...new Map(typed.map((text) => [keyOf(text, 'lines'), text]))].map(([key, text]) => {
+    // A changed word keeps its exceptions, or innocent words that contain it would be refused.
+    const before = words.get(key) ?? replaced;
+    const { except, context } = before?.entry ?? {};
+    const entry: ListEntry =
+      list === 'allowed'
+        ? { text, list, rule: null }
+        : { text, list, rule, except, context: list === 'watched' ? context : undefined };
+    return { key, entry, quotedUserId: before?.quotedUserId ?? null };
+  });
+  return { save, remove: replaced?.key };
+}
+
+/** A cursor holds a digest of the word's key, since it travels in an address that may be logged. */
+const markOf = ({ key }: ListedWord): string => digest(key).replaceAll('_', '-');
+const wordPosition = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,13}$/)
+    .transform(Number),
+  z.string(),
+]);
+
+/** The words after a cursor's. If that word has gone, those saved with it come again rather than be missed. */
+function pastCursor(sorted: ListedWord[], cursor: string | undefined): ListedWord[] {
+  const position = readCursor(wordPosition, cursor);
+  if (!position) return sorted;
+  const [changedAt, mark] = position;
+  const rest = sorted.filter((word) => word.changedAt <= changedAt);
+  return rest.slice(rest.findIndex((word) => markOf(word) === mark) + 1);
 }
 
 export function wordListRoutes(api: Api, { wordList, transact }: Services): void {
-  function change(moderator: Moderator, changes: Map<string, ListEntry | null>): Promise<typeof DONE> {
+  function apply(moderator: Moderator, change: WordChange): Promise<typeof DONE> {
     return transact(async (work) => {
-      await work.db
-        .insert(wordListChanges)
-        .values([...changes].map(([key, entry]) => ({ key, entry, changedAt: work.now })))
-        .onConflictDoUpdate({
-          target: wordListChanges.key,
-          set: { entry: sql`excluded.entry`, changedAt: work.now },
-        });
-      await logAction(work, moderator, 'change_words', null);
-      work.announce({ kind: 'word_list_changed' });
-      announceChange(work, 'everyone', 'refuse_list');
+      await changeWords(work, change);
+      await logAction(work, moderator, 'change_words');
       return DONE;
     });
   }
 
-  api.handle(consoleRoutes.listWords, async () => ({ items: (await wordList.current()).entries }));
-
-  api.handle(consoleRoutes.saveWords, async (_, { caller, body: { lines, list, rule } }) => {
-    if (list !== 'allowed' && !rule)
-      throw ApiError.atField('invalid_input', 'rule', 'Choose the rule that these words break.');
-    const listed = new Map((await wordList.current()).entries.map((entry) => [termKey(entry.text), entry]));
-    const changes = lines
-      .split('\n')
-      .map(tidy)
-      .filter(Boolean)
-      .map((text): [string, ListEntry] => {
-        const key = keyOf(text, 'lines');
-        // A changed word keeps its exceptions, or innocent words that contain it would be refused.
-        const { except, context } = listed.get(key) ?? {};
-        return [
-          key,
-          list === 'allowed'
-            ? { text, list, rule: null }
-            : { text, list, rule, except, context: list === 'watched' ? context : undefined },
-        ];
-      });
-    return change(caller, new Map(changes));
+  api.handle(consoleRoutes.listWords, async (_, { query: { list, text, cursor, limit = Infinity } }) => {
+    const sought = matchKey(text);
+    const matching = [...(await wordList.current()).words.values()]
+      .filter(({ entry }) => !sought || matchKey(entry.text).includes(sought))
+      .sort((a, b) => b.changedAt - a.changedAt);
+    const counts = { banned: 0, watched: 0, allowed: 0 };
+    for (const { entry } of matching) counts[entry.list]++;
+    const page = toPage(
+      pastCursor(
+        matching.filter(({ entry }) => !list || entry.list === list),
+        cursor,
+      ),
+      limit,
+      (word) => [word.changedAt, markOf(word)],
+      ({ entry }) => entry,
+    );
+    return { ...page, counts };
   });
 
+  api.handle(consoleRoutes.saveWords, async (_, { caller, body }) =>
+    apply(caller, changeOf(await wordList.current(), body)),
+  );
+
   api.handle(consoleRoutes.removeWord, (_, { caller, body }) =>
-    change(caller, new Map([[keyOf(body.text, 'text'), null]])),
+    apply(caller, { remove: keyOf(body.text, 'text') }),
   );
 
   api.handle(consoleRoutes.tryText, async (_, { body: { text, surface } }) => ({

@@ -65,7 +65,9 @@ export async function addToCase(
     snapshots,
     and(eq(snapshots.caseId, caseId), eq(snapshots.text, evidence.text)),
   );
-  if (!alreadyKept) await db.insert(snapshots).values({ ...evidence, caseId, takenAt: now });
+  // Each run of refusals adds a note of its own, though none has any text.
+  const isNote = evidence.text === '' && source === 'flag';
+  if (isNote || !alreadyKept) await db.insert(snapshots).values({ ...evidence, caseId, takenAt: now });
   return caseId;
 }
 

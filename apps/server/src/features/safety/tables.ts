@@ -1,4 +1,5 @@
 import { TARGET_TYPES } from '@alumni/contract';
+import { CASE_QUEUES } from '@alumni/contract/console';
 import { RULES, type Span } from '@alumni/text-check';
 import { sql } from 'drizzle-orm';
 import {
@@ -57,9 +58,12 @@ export const cases = pgTable(
       .where(sql`${table.state} = 'open'`),
     index().on(table.targetId),
     index().on(table.authorId, table.openedAt),
-    index('cases_queue')
-      .on(table.severity.desc().nullsFirst(), table.openedAt, table.id)
-      .where(sql`${table.state} = 'open'`),
+    // Severity is negated so that the whole key ascends, and one row comparison finds the next page.
+    ...CASE_QUEUES.map((queue) =>
+      index(`cases_${queue}_queue`)
+        .on(sql`(-${table.severity})`, table.openedAt, table.id)
+        .where(sql`${table.state} = 'open' and ${table[queue]}`),
+    ),
   ],
 );
 export type CaseRow = typeof cases.$inferSelect;

@@ -4,25 +4,44 @@ import type { Db } from '../../platform/database/types';
 import { digest } from '../../platform/secrets';
 import { wordListChanges } from './tables';
 
+export interface ListedWord {
+  /** Its `termKey`. */
+  key: string;
+  entry: ListEntry;
+  /** In milliseconds, or 0 for a default word. */
+  changedAt: number;
+  quotedUserId: string | null;
+}
+
 export interface WordList {
+  words: Map<string, ListedWord>;
   entries: ListEntry[];
   checker: ServerChecker;
   /** What phones are given. */
   refuseList: { version: string; entries: ListEntry[] };
 }
 
+export const DEFAULT_WORDS: ReadonlyMap<string, ListedWord> = new Map(
+  DEFAULT_LIST.map((entry) => {
+    const key = termKey(entry.text);
+    return [key, { key, entry, changedAt: 0, quotedUserId: null }];
+  }),
+);
+
 async function loadWordList(db: Db): Promise<WordList> {
   const changes = await db
     .select()
     .from(wordListChanges)
     .orderBy(wordListChanges.changedAt, wordListChanges.key);
-  const changed = new Set(changes.map(({ key }) => key));
-  const entries = [
-    ...DEFAULT_LIST.filter(({ text }) => !changed.has(termKey(text))),
-    ...changes.flatMap(({ entry }) => entry ?? []),
-  ];
+  const words = new Map(DEFAULT_WORDS);
+  for (const { key, entry, changedAt, quotedUserId } of changes) {
+    if (entry) words.set(key, { key, entry, changedAt: changedAt.getTime(), quotedUserId });
+    else words.delete(key);
+  }
+  const entries = [...words.values()].map(({ entry }) => entry);
   const refusing = refusingEntries(entries);
   return {
+    words,
     entries,
     checker: createServerChecker(entries),
     refuseList: { version: digest(JSON.stringify(refusing)), entries: refusing },
