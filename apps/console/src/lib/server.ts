@@ -4,10 +4,15 @@ import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export const REFRESH_MS = 5000;
-
+/**
+ * Nothing is kept once it is off screen, and nothing is fetched again unasked, since the server logs each reading.
+ * Offline, a call fails and says so instead of waiting.
+ */
 export const queries = new QueryClient({
-  defaultOptions: { queries: { retry: false, refetchOnWindowFocus: false } },
+  defaultOptions: {
+    queries: { gcTime: 0, retry: false, refetchOnWindowFocus: false, networkMode: 'always' },
+    mutations: { networkMode: 'always' },
+  },
 });
 
 /** Kept for the tab alone, so that closing it signs the moderator out of a shared computer. */
@@ -18,10 +23,6 @@ export const useSession = create<{ token: string | null }>()(
   }),
 );
 
-export function refreshAll(): Promise<void> {
-  return queries.invalidateQueries();
-}
-
 export function forgetSession(): void {
   useSession.setState({ token: null });
   queries.clear();
@@ -30,5 +31,10 @@ export function forgetSession(): void {
 export const call = createApiClient(consoleRoutes, {
   baseUrl: '',
   token: () => useSession.getState().token,
-  onError: ({ code }) => code === 'signed_out' && forgetSession(),
+  onError: ({ code }, token) =>
+    code === 'signed_out' && token === useSession.getState().token && forgetSession(),
 });
+
+export function refreshAll(): Promise<void> {
+  return queries.invalidateQueries();
+}
