@@ -23,6 +23,7 @@ export const staffRoutes = {
     method: 'POST',
     path: '/api/console/setup',
     access: 'anyone',
+    hashesPassword: true,
     summary: 'Create the first moderator, with the code that the server printed',
     body: newModerator.extend({ code: exemptText('a secret', { label: 'the set-up code', max: 100 }) }),
     response: signedIn,
@@ -31,6 +32,7 @@ export const staffRoutes = {
     method: 'POST',
     path: '/api/console/login',
     access: 'anyone',
+    hashesPassword: true,
     summary: 'Sign in as a moderator',
     body: z.object({ email, password }),
     response: signedIn,
@@ -45,6 +47,7 @@ export const staffRoutes = {
   changePassword: {
     ...change,
     path: '/api/console/password',
+    hashesPassword: true,
     summary: 'Change this moderator’s password and end their other sessions',
     body: z.object({ currentPassword: password, newPassword }),
   },
@@ -58,6 +61,7 @@ export const staffRoutes = {
   addModerator: {
     ...change,
     path: '/api/console/moderators',
+    hashesPassword: true,
     summary: 'Add a moderator, or let one who was shut out back in with a new password',
     body: newModerator,
   },

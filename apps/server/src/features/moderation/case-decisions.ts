@@ -1,7 +1,8 @@
 import { ApiError } from '@alumni/contract';
 import { consoleRoutes } from '@alumni/contract/console';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
+import { found } from '../../platform/database/queries';
 import type { Services } from '../../services';
 import { lockUsers } from '../accounts/locks';
 import { cases } from '../safety/tables';
@@ -49,14 +50,26 @@ export function decisionRoutes(api: Api, { files, reportables, transact, wordLis
   api.write(consoleRoutes.undoRemoval, async (work, { caller, params }) => {
     const { id, authorId, targetType, targetId } = await findCase(work.db, params.id);
     await lockUsers(work, authorId);
-    // The item comes back whichever cases took it down, so none of them may go on saying that it is removed.
-    const undone = await work.db
-      .update(cases)
-      .set({ removed: false })
-      .where(and(eq(cases.targetType, targetType), eq(cases.targetId, targetId), eq(cases.removed, true)))
-      .returning({ id: cases.id });
-    if (!undone.some((row) => row.id === id))
-      throw new ApiError('not_found', { message: 'This case has no removal to undo.' });
+    const removals = and(
+      eq(cases.targetType, targetType),
+      eq(cases.targetId, targetId),
+      eq(cases.removed, true),
+    );
+    const removers = await work.db
+      .select({ id: cases.id })
+      .from(cases)
+      .where(removals)
+      .orderBy(desc(cases.decidedAt));
+    found(
+      removers.filter((remover) => remover.id === id),
+      'This case has no removal to undo.',
+    );
+    if (removers[0]?.id !== id)
+      throw new ApiError('wrong_state', {
+        message: 'A later case removed this too. Restore it from that one.',
+      });
+    // The item comes back whole, so no earlier case may go on saying that it is removed.
+    await work.db.update(cases).set({ removed: false }).where(removals);
     await reportables[targetType]?.setRemoved(work, targetId, false);
     await logAction(work, caller, 'restore', { userId: authorId, caseId: id });
     return DONE;

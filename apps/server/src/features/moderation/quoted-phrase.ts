@@ -1,4 +1,4 @@
-import { ApiError, matchKey } from '@alumni/contract';
+import { ApiError } from '@alumni/contract';
 import type { CaseSummary } from '@alumni/contract/console';
 import { type ListEntry, termKey } from '@alumni/text-check';
 import { eq } from 'drizzle-orm';
@@ -11,7 +11,7 @@ const sentences = new Intl.Segmenter('ja', { granularity: 'sentence' });
 
 function faultOf(phrase: string, texts: string[], { words, checker }: WordList): string | undefined {
   const key = termKey(phrase);
-  if (!key || !texts.some((text) => matchKey(text.replace(/\s+/g, ' ')).includes(matchKey(phrase))))
+  if (!key || !texts.some((text) => termKey(text).includes(key)))
     return 'Use words that stand together in the flagged text.';
   if (texts.some((text) => [...sentences.segment(text)].some(({ segment }) => termKey(segment) === key)))
     return 'Allow a few words, not the author’s whole sentence.';

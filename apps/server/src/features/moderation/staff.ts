@@ -3,10 +3,10 @@ import { consoleRoutes } from '@alumni/contract/console';
 import { and, eq, not } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
 import { found } from '../../platform/database/queries';
+import { oldestFirst } from '../../platform/paging';
 import type { Services } from '../../services';
 import { acceptPassword } from '../accounts/credentials';
 import { logAction } from './log';
-import { oldestFirst } from './selection';
 import { endSessions, isOnStaff } from './sessions';
 import { moderators } from './tables';
 

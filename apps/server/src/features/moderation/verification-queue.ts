@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, not, or } from 'drizzle-orm';
 import { type Api, DONE } from '../../http/api';
 import { found, isAnyOf } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/types';
-import { newestFirst } from '../../platform/paging';
+import { newestFirst, oldestFirst } from '../../platform/paging';
 import { announceChange } from '../../platform/work';
 import type { Services } from '../../services';
 import { downloadOf } from '../attachments/storage';
@@ -13,7 +13,7 @@ import { ownProfileOf } from '../profiles/view';
 import { decideVerification } from '../verification/decisions';
 import { documents, submissions } from '../verification/tables';
 import { logAction } from './log';
-import { oldestFirst, onlyRow, type Selection } from './selection';
+import { onlyRow, type Selection } from './selection';
 
 const undecided = isNull(submissions.decidedAt);
 const approved = eq(profiles.verifyStatus, 'approved');

@@ -1,4 +1,4 @@
-import { ApiError, countCharacters, matchKey, type Parsed, tidy } from '@alumni/contract';
+import { ApiError, matchKey, type Parsed, tidy } from '@alumni/contract';
 import { type ConsoleRoutes, consoleRoutes, LONGEST_LISTED_PHRASE } from '@alumni/contract/console';
 import { type ListEntry, termKey } from '@alumni/text-check';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import { logAction } from './log';
 import type { Moderator } from './sessions';
 
 function keyOf(text: string, field: string): string {
-  const key = countCharacters(text) <= LONGEST_LISTED_PHRASE && termKey(text);
+  const key = text.length <= LONGEST_LISTED_PHRASE && termKey(text);
   if (key) return key;
   throw ApiError.atField(
     'invalid_input',
@@ -28,9 +28,9 @@ function changeOf(
   const replaced = replaces === undefined ? undefined : words.get(termKey(replaces));
   const typed = lines
     .split(/[\r\n]+/)
-    .map(tidy)
+    .map((line) => line.trim())
     .filter(Boolean);
-  const save = [...new Map(typed.map((text) => [keyOf(text, 'lines'), text]))].map(([key, text]) => {
+  const save = [...new Map(typed.map((text) => [keyOf(text, 'lines'), tidy(text)]))].map(([key, text]) => {
     // A changed word keeps its exceptions, or innocent words that contain it would be refused.
     const before = words.get(key) ?? replaced;
     const { except, context } = before?.entry ?? {};
