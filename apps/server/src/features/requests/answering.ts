@@ -2,7 +2,7 @@ import { ApiError, presetText, type RequestState, type TalkRequest } from '@alum
 import { and, eq, lte, not, type SQL } from 'drizzle-orm';
 import { shifted } from '../../platform/clock';
 import { found, only } from '../../platform/database/queries';
-import type { Work } from '../../platform/work';
+import { announceChange, type Work } from '../../platform/work';
 import { lockUsers } from '../accounts/locks';
 import type { Member } from '../accounts/sessions';
 import { refreshReputation } from '../profiles/reputation';
@@ -44,12 +44,14 @@ export async function expireRequests(work: Work, which?: SQL): Promise<void> {
   await settle(work, and(which, lte(talkRequests.createdAt, shifted(work.now, -REQUEST_LIFE))), 'expired');
 }
 
-/** Sends no frame: hearing that their own request was withdrawn would tell someone that they were blocked. */
-export async function withdrawRequestsBetween({ db }: Work, one: string, other: string): Promise<void> {
-  await db
+/** Both apps only refresh: hearing that their own request was withdrawn would tell someone that they were blocked. */
+export async function withdrawRequestsBetween(work: Work, one: string, other: string): Promise<void> {
+  const withdrawn = await work.db
     .update(talkRequests)
     .set({ state: 'withdrawn' })
-    .where(and(requestBetween(one, other), eq(talkRequests.state, 'pending')));
+    .where(and(requestBetween(one, other), eq(talkRequests.state, 'pending')))
+    .returning();
+  if (withdrawn.length > 0) announceChange(work, [one, other], 'threads');
 }
 
 /** Opens the thread with the request's preset as its first message. Both users must be locked. */

@@ -13,10 +13,12 @@ export function receivedBy(userId: string, now: Date): SQL | undefined {
   return and(eq(talkRequests.toId, userId), isAwaitingAnswer(now), inGoodStanding(talkRequests.fromId, now));
 }
 
-function sentBy(userId: string): SQL | undefined {
+// A suspension hides a request as a block does, so that its sender cannot tell the two apart.
+function sentBy(userId: string, now: Date): SQL | undefined {
   return and(
     eq(talkRequests.fromId, userId),
     inArray(talkRequests.state, ['pending', 'declined', 'expired']),
+    inGoodStanding(talkRequests.toId, now),
     not(blockedBetween(talkRequests.toId, userId)),
   );
 }
@@ -32,7 +34,7 @@ export async function listRequests(
     .select({ request: talkRequests, other: profiles })
     .from(talkRequests)
     .innerJoin(profiles, eq(profiles.userId, received ? talkRequests.fromId : talkRequests.toId))
-    .where(and(received ? receivedBy(caller.id, now) : sentBy(caller.id), paging.where))
+    .where(and(received ? receivedBy(caller.id, now) : sentBy(caller.id, now), paging.where))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
   return paging.page(
