@@ -38,7 +38,8 @@ export function useBilling(): BillingRunner {
       updateAccount({ isPremium, premiumUntil, points });
       showToast(step.outcome(subscription));
     },
-    onSettled: () => void refresh('getSubscription', 'getAccount', 'getServiceInfo', 'listPoints'),
+    onSettled: () =>
+      void refresh('getSubscription', 'getAccount', 'getServiceInfo', 'listPoints', 'getPerson'),
   });
   const onRetry = error?.retryable && online ? () => mutate(variables) : undefined;
   return { run: mutate, disabled: isPending || !online, failure: { message: error?.message, onRetry } };

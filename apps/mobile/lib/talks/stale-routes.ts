@@ -51,6 +51,7 @@ export function staleRoutes(frame: ServerFrame): RouteName[] {
       return [
         ...BY_TOPIC.threads,
         ...BY_TOPIC.offers,
+        ...BY_TOPIC.timeline,
         'getAccount',
         'getSubscription',
         'getRefuseList',

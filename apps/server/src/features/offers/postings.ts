@@ -122,7 +122,7 @@ export async function closePosting(
       .where(and(eq(postings.id, id), eq(postings.recruiterId, caller.id)))
       .returning(),
   );
-  announceChange(work, [caller.id], 'offers');
+  announceChange(work, 'everyone', 'offers');
   return postingOf({ posting, recruiter: caller.profile }, dateAt(work.now, timeZone));
 }
 
