@@ -1,5 +1,5 @@
 import { LIMITS, type Post } from '@alumni/contract';
-import { router } from 'expo-router';
+import { promptForPremium } from '@/components/premium/premium-prompt';
 import { useAccount } from '@/hooks/use-account';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { confirm, showToast } from '@/lib/prompts';
@@ -24,9 +24,7 @@ export function useBoost(): Boost {
     const terms = `${boostPoints} points keep your question at the top for ${boostHours} hours. You have ${points}.`;
     if (points < boostPoints) {
       const message = `${terms} Premium brings ${monthlyPoints} points a month.`;
-      const question = { title: 'Not enough points', message, confirmLabel: 'Open My page' };
-      if (await confirm(question)) router.navigate('/my-page');
-      return;
+      return promptForPremium(message, 'Not enough points');
     }
     const question = {
       title: 'Boost this question?',

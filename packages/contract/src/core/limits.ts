@@ -25,6 +25,8 @@ export const LIMITS = {
   requestLifeDays: 7,
   declineWaitDays: 30,
   offersPerDay: 20,
+  postsPerDay: 50,
+  commentsPerDay: 500,
   reportsPerDay: 100,
   freeOpenPostings: 1,
   monthlyPoints: 60,

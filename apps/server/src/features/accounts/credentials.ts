@@ -1,6 +1,6 @@
 import { ApiError } from '@alumni/contract';
 import { dictionary } from '@zxcvbn-ts/language-common';
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { HOUR, MINUTE, shifted } from '../../platform/clock';
 import { only } from '../../platform/database/queries';
 import { digest, hashPassword, passwordMatches } from '../../platform/secrets';
@@ -19,7 +19,7 @@ export function acceptPassword(password: string, field: string): Promise<string>
 
 async function countAttempt(
   { db, now }: Reading,
-  key: string,
+  keyDigest: string,
   allowed: number,
   period: number,
 ): Promise<void> {
@@ -28,7 +28,7 @@ async function countAttempt(
   const tally = only(
     await db
       .insert(signInAttempts)
-      .values({ keyDigest: digest(key), attempts: 1, endsAt })
+      .values({ keyDigest, attempts: 1, endsAt })
       .onConflictDoUpdate({
         target: signInAttempts.keyDigest,
         set: {
@@ -63,11 +63,18 @@ export async function checkPassword(
   reading: Reading,
   { account, address, password, storedHash }: Attempt,
 ): Promise<boolean> {
-  const fromAddress = `${account} ${address}`;
+  const fromAnywhere = digest(account);
+  const fromAddress = `${fromAnywhere}.${digest(`${account} ${address}`)}`;
   await countAttempt(reading, fromAddress, 10, 15 * MINUTE);
-  await countAttempt(reading, account, 100, HOUR);
+  await countAttempt(reading, fromAnywhere, 100, HOUR);
   if (!(await passwordMatches(password, storedHash))) return false;
-  for (const key of [fromAddress, account])
-    await reading.db.delete(signInAttempts).where(eq(signInAttempts.keyDigest, digest(key)));
+  await reading.db
+    .delete(signInAttempts)
+    .where(inArray(signInAttempts.keyDigest, [fromAddress, fromAnywhere]));
   return true;
+}
+
+/** Every key of an account starts with its digest, whichever address the guesses came from. */
+export async function forgetAttempts({ db }: Reading, account: string): Promise<void> {
+  await db.delete(signInAttempts).where(sql`starts_with(${signInAttempts.keyDigest}, ${digest(account)})`);
 }

@@ -4,11 +4,13 @@ import { isAnyOf } from '../../platform/database/queries';
 import type { FileStore } from '../../platform/file-store';
 import { announceChange, type Work } from '../../platform/work';
 import { refreshReputation } from '../profiles/reputation';
+import { talkRequests } from '../requests/tables';
 import { reviews } from '../reviews/tables';
 import { otherMember } from '../threads/membership';
 import { messages, threads } from '../threads/tables';
 import { changeMessages, lockThreads } from '../threads/writing';
 import { cancelOpenVisits } from '../visits/cancellation';
+import { forgetAttempts } from './credentials';
 import { lockUsers } from './locks';
 import { users } from './tables';
 
@@ -18,10 +20,15 @@ import { users } from './tables';
  */
 export async function eraseAccount(work: Work, files: FileStore, userId: string): Promise<void> {
   const { db } = work;
-  await lockUsers(work, userId);
+  const [{ email }] = await lockUsers(work, userId);
   const locked = await lockThreads(work, or(eq(threads.firstId, userId), eq(threads.secondId, userId)));
   const threadIds = [...locked.keys()];
   const partners = [...locked.values()].flatMap((thread) => otherMember(thread, userId) ?? []);
+  const requests = await db
+    .selectDistinct({ fromId: talkRequests.fromId, toId: talkRequests.toId })
+    .from(talkRequests)
+    .where(or(eq(talkRequests.fromId, userId), eq(talkRequests.toId, userId)));
+  const correspondents = requests.map(({ fromId, toId }) => (fromId === userId ? toId : fromId));
   const reviewed = await db
     .selectDistinct({ id: reviews.workerId })
     .from(reviews)
@@ -47,9 +54,12 @@ export async function eraseAccount(work: Work, files: FileStore, userId: string)
     visitId: null,
   });
   await db.delete(users).where(eq(users.id, userId));
+  await forgetAttempts(work, email);
   for (const worker of reviewed) await refreshReputation(work, worker.id);
 
-  announceChange(work, partners, 'threads');
+  announceChange(work, [...new Set([...partners, ...correspondents])], 'threads');
+  // Any phone may hold their profile, posts or postings.
+  announceChange(work, 'everyone', 'people', 'timeline', 'offers');
   work.announce({ kind: 'disconnect', userId, code: CLOSE_CODES.signedOut });
   work.afterCommit(() => files.removeOwner(userId));
 }

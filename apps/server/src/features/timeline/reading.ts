@@ -11,7 +11,7 @@ import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { HOUR, shifted } from '../../platform/clock';
 import { found } from '../../platform/database/queries';
-import { readCursor, toPage } from '../../platform/paging';
+import { oldestFirst, readCursor, timeAndId, toPage } from '../../platform/paging';
 import type { Reading } from '../../platform/work';
 import { profiles } from '../profiles/tables';
 import { comments, type PostRow, posts } from './tables';
@@ -20,15 +20,8 @@ import { visibleTo } from './visibility';
 
 export const POST_GONE = 'This question is no longer available.';
 
-const moment = z
-  .string()
-  .regex(/^\d{1,13}$/)
-  .transform((ms) => new Date(Number(ms)));
+const [moment] = timeAndId.def.items;
 const feedCursor = z.tuple([moment, z.enum(['boosted', 'newest']), moment, id]);
-const commentCursor = z.tuple([moment, id]);
-
-const position = (time: Date, rowId: string): SQL =>
-  sql`(${time.toISOString()}::timestamptz, ${rowId}::uuid)`;
 
 function selectPosts(
   { db, now }: Reading,
@@ -67,7 +60,7 @@ export async function readFeed(reading: Reading, viewerId: string, query: PageQu
   const boosted = sql`(${posts.boostedUntil} > ${asOf}
     and ${posts.boostedUntil} <= ${shifted(asOf, LIMITS.boostHours * HOUR)} and not ${posts.removed})`;
   const past = (time: SQLWrapper): SQL | undefined =>
-    cursor && sql`(${time}, ${posts.id}) < ${position(cursor[2], cursor[3])}`;
+    cursor && sql`(${time}, ${posts.id}) < (${cursor[2].toISOString()}::timestamptz, ${cursor[3]}::uuid)`;
   const wanted = query.limit + 1;
 
   const top =
@@ -102,24 +95,17 @@ export async function readComments(
   post: PostRow,
   query: PageQuery,
 ): Promise<Page<PostComment>> {
-  const after = readCursor(commentCursor, query.cursor);
+  const paging = oldestFirst(comments.createdAt, comments.id, query);
   const rows = await db
     .select({ comment: comments, profile: profiles })
     .from(comments)
     .innerJoin(profiles, eq(profiles.userId, comments.authorId))
-    .where(
-      and(
-        eq(comments.postId, post.id),
-        after && sql`(${comments.createdAt}, ${comments.id}) > ${position(...after)}`,
-        visibleTo(viewerId, comments, now),
-      ),
-    )
-    .orderBy(comments.createdAt, comments.id)
-    .limit(query.limit + 1);
-  return toPage(
+    .where(and(eq(comments.postId, post.id), paging.where, visibleTo(viewerId, comments, now)))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(
     rows,
-    query.limit,
-    ({ comment }) => [comment.createdAt.getTime(), comment.id],
+    ({ comment }) => [comment.createdAt, comment.id],
     ({ comment, profile }) => commentOf(comment, profile, post, viewerId),
   );
 }

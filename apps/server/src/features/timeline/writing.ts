@@ -1,7 +1,7 @@
 import { ApiError, LIMITS, type Parsed, type Post, type PostComment, type Routes } from '@alumni/contract';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { DONE } from '../../http/api';
-import { HOUR, shifted } from '../../platform/clock';
+import { DAY, HOUR, shifted } from '../../platform/clock';
 import { found, only } from '../../platform/database/queries';
 import { announceChange, type Work } from '../../platform/work';
 import { lockUsers } from '../accounts/locks';
@@ -22,6 +22,20 @@ async function lockPost({ db, now }: Work, viewerId: string, postId: string): Pr
   return found(await db.select().from(posts).where(shown).for('no key update'), POST_GONE);
 }
 
+/** Far above real use, so that one account cannot bury the timeline. */
+async function refuseFlood(
+  { db, now }: Work,
+  table: WritingTable,
+  authorId: string,
+  most: number,
+): Promise<void> {
+  const lately = and(eq(table.authorId, authorId), gt(table.createdAt, shifted(now, -DAY)));
+  if ((await db.$count(table, lately)) >= most)
+    throw new ApiError('daily_limit', {
+      message: `You have written ${most} of these in 24 hours. Try again later.`,
+    });
+}
+
 function refuseIfRemoved(post: PostRow): void {
   if (post.removed) throw new ApiError('wrong_state', { message: 'A moderator has removed this question.' });
 }
@@ -40,6 +54,7 @@ export async function createPost(
         .where(sentAs(posts, authorId, clientId))
     : [];
   if (earlier) return postOf(await findPost(work, authorId, earlier.id), authorId, now);
+  await refuseFlood(work, posts, authorId, LIMITS.postsPerDay);
 
   const underInitials = showInitials ? profile.initials : null;
   const post = only(
@@ -68,6 +83,7 @@ export async function createComment(
     throw ApiError.atField('invalid_input', 'clientId', 'This client id was used on another question.');
   if (earlier) return commentOf(earlier, profile, post, authorId);
   refuseIfRemoved(post);
+  await refuseFlood(work, comments, authorId, LIMITS.commentsPerDay);
 
   const underInitials = post.authorId === authorId ? post.underInitials : null;
   const comment = only(
