@@ -39,6 +39,7 @@ test('after a restart with no network, every list comes from the cache and nothi
     await expect(message(page, said)).toBeVisible();
     await composer(page).fill('On my way');
     await expect(button(page, 'Send')).toBeEnabled(expectSending);
+    await composer(page).clear();
     await button(page, 'Back').click();
 
     await openTab(page, 'Timeline');

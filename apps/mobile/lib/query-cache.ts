@@ -22,8 +22,14 @@ export function routeKey(name: RouteName, input: object = {}): QueryKey {
   return [name, input];
 }
 
-/** A closed page is not fetched again, so its copy would keep what a moderator has since removed. */
-const DROPPED_WHEN_CLOSED: readonly RouteName[] = ['getPost', 'listComments', 'listReviews'];
+/** A closed page is not fetched again, so its copy would keep what has since been removed or erased. */
+const DROPPED_WHEN_CLOSED: readonly RouteName[] = [
+  'getPost',
+  'listComments',
+  'getPerson',
+  'listReviews',
+  'searchPeople',
+];
 
 /** Fetches again every query of these routes, whatever its input. */
 export async function refresh(...names: RouteName[]): Promise<void> {

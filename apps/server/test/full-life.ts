@@ -104,6 +104,14 @@ export async function liveAlone(
   const { id, email, mark, call } = user;
   await call('subscribe');
   await call('noteRefusal', { body: { rule: 'slander', clientId: mark } });
+  const doubtful = await call('createPost', {
+    body: { text: `${mark}, we could carry on at my place afterwards` },
+  });
+  const { cases } = await moderator('getUser', { params: { id } });
+  await moderator('decideCase', {
+    params: { id: cases.find(({ targetId }) => targetId === doubtful.id).id },
+    body: { remove: false, penalty: null, allow: mark },
+  });
   await call('block', { params: { id: foe.id } });
   await foe.call('block', { params: { id } });
   await services.transact((work) => issueResetCode(work, email));

@@ -1,6 +1,1 @@
-import { usePagedRoute } from '@/hooks/use-route-query';
-
-/** Follows the feed while its tab is closed, so that it can be read offline and a removed post does not stay stored. */
-export function useKeptFeed(): void {
-  usePagedRoute('listPosts', {});
-}
+export { useKeptLists as useKeptFeed } from '../use-kept-lists';

@@ -19,14 +19,7 @@ import { runJobs } from '../../jobs';
 import { firstModeratorLink } from '../moderation/sign-in';
 
 /** These say nothing of any user. Every other table needs a row from test/full-life.ts. */
-const SERVICE_TABLES = [
-  'database_identity',
-  'job_runs',
-  'moderator_sessions',
-  'moderators',
-  'setup_codes',
-  'word_list_changes',
-];
+const SERVICE_TABLES = ['database_identity', 'job_runs', 'moderator_sessions', 'moderators', 'setup_codes'];
 const aboutUsers = (places: string[]) => places.filter((place) => !SERVICE_TABLES.includes(place));
 
 async function firstModerator({ url, services }: TestServer) {

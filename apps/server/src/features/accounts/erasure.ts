@@ -6,6 +6,7 @@ import { announceChange, type Work } from '../../platform/work';
 import { refreshReputation } from '../profiles/reputation';
 import { talkRequests } from '../requests/tables';
 import { reviews } from '../reviews/tables';
+import { forgetPhrasesQuotedFrom } from '../screening/word-changes';
 import { otherMember } from '../threads/membership';
 import { messages, threads } from '../threads/tables';
 import { changeMessages, lockThreads } from '../threads/writing';
@@ -53,6 +54,7 @@ export async function eraseAccount(work: Work, files: FileStore, userId: string)
     text: 'This visit is no longer available',
     visitId: null,
   });
+  await forgetPhrasesQuotedFrom(work, userId);
   await db.delete(users).where(eq(users.id, userId));
   await forgetAttempts(work, email);
   for (const worker of reviewed) await refreshReputation(work, worker.id);
