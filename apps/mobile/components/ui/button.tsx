@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.md, gap: 6 },
   pill: { borderRadius: radius.pill },
-  grow: { flex: 1 },
+  grow: { flex: 1, alignSelf: 'stretch' },
   label: { flexShrink: 1 },
 });

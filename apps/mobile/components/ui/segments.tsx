@@ -43,13 +43,15 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
 const useStyles = paletteStyles((colors) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: radius.pill,
+    // Large text takes a second row, so the corners are those of one row.
+    flexWrap: 'wrap',
+    borderRadius: size.touch / 2 + 1,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
