@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { TalksContext } from '@/context/talks';
 import { useAlerts } from '@/hooks/talks/use-alerts';
-import { useKeptFeed } from '@/hooks/timeline/use-kept-feed';
+import { useKeptLists } from '@/hooks/use-kept-lists';
 import { useAccount } from '@/hooks/use-account';
 import { erasePrivateFiles } from '@/services/private-file';
 import { createTalkClient, runTalks } from '@/services/talks';
@@ -13,6 +13,6 @@ export function LiveTalks({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => erasePrivateFiles(), []);
   useEffect(() => runTalks(client), [client]);
   useAlerts(client);
-  useKeptFeed();
+  useKeptLists();
   return <TalksContext value={client}>{children}</TalksContext>;
 }

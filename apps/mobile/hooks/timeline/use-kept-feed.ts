@@ -1,1 +1,0 @@
-export { useKeptLists as useKeptFeed } from '../use-kept-lists';
