@@ -1,10 +1,11 @@
 // The embedded database runs one transaction at a time, so these bite when TEST_DATABASE_URL names PostgreSQL.
 import { type ApiError, LIMITS } from '@alumni/contract';
-import { eq } from 'drizzle-orm';
-import { afterAll, expect, test } from 'vitest';
+import { eq, sql } from 'drizzle-orm';
+import { afterAll, expect, test, vi } from 'vitest';
+import { deliverOne } from '../src/features/threads/delivery';
 import { messages } from '../src/features/threads/tables';
 import { newModerator, newPerson } from './every-route/people';
-import { newScene } from './every-route/scene';
+import { newScene, type Scene } from './every-route/scene';
 import { startTestServer } from './server';
 import { connect } from './socket';
 
@@ -190,5 +191,37 @@ test.each(['student', 'worker'] as const)(
       items.filter(({ senderId, withdrawn, text }) => senderId === leaver.id || (withdrawn && text)),
     ).toEqual([]);
     expect(await server.services.files.idsOf(leaver.id).catch(() => [])).toEqual([]);
+  },
+);
+
+/** Starts the call while a message from the student is written and not yet committed, and says whether it waited. */
+async function duringSend(scene: Scene, call: () => Promise<unknown>) {
+  const threadId = await scene.thread();
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let answered = false;
+  const { answer, waited } = await server.services.transact(async (work) => {
+    await deliverOne(work, { threadId, senderId: scene.student.id, kind: 'text', text: 'In flight' });
+    const answer = call().finally(() => (answered = true));
+    await vi.waitUntil(async () => answered || (await db.execute(waiting)).rows.length > 0, {
+      timeout: 20_000,
+    });
+    return { answer, waited: !answered };
+  });
+  await answer;
+  const { items } = await scene.worker.call('listMessages', { params: { id: threadId } });
+  return { waited, last: items.at(-1) };
+}
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a block waits for a message in flight, and deletion erases it',
+  async () => {
+    const [one, another] = [await newScene(server), await newScene(server)];
+    expect(
+      await duringSend(one, () => one.worker.call('block', { params: { id: one.student.id } })),
+    ).toMatchObject({ waited: true, last: { text: 'In flight' } });
+    expect(await duringSend(another, () => another.student.call('deleteAccount'))).toMatchObject({
+      waited: true,
+      last: { text: '', withdrawn: true },
+    });
   },
 );
