@@ -7,7 +7,7 @@ import { sharedServer } from '../../../test/server';
 import { connect } from '../../../test/socket';
 import { PASSWORD, unique } from '../../../test/world';
 
-const { world, url, services } = await sharedServer();
+const { app, world, url, services } = await sharedServer();
 const login = (email: string, password = PASSWORD) => world.client()('login', { body: { email, password } });
 const register = (email: string, password = PASSWORD) =>
   world.client()('register', { body: { email, password } });
@@ -46,6 +46,15 @@ test('ten wrong passwords pause sign-in for a quarter of an hour', async () => {
   expect((await refusal(login(email))).code).toBe('too_many_attempts');
   await world.advance({ minutes: 16 });
   expect((await login(email)).account.id).toBe(id);
+});
+
+test('guesses from all over one IPv6 network do not lock the owner out', async () => {
+  const { id, email } = await world.account();
+  const from = (remoteAddress: string, password: string) =>
+    app.inject({ method: 'POST', url: '/auth/login', remoteAddress, body: { email, password } });
+  for (let guess = 0; guess < 10; guess++) await from(`2001:db8::${guess}`, 'not the one');
+  expect((await from('2001:db8::99', 'not the one')).statusCode).toBe(429);
+  expect((await from('192.0.2.1', PASSWORD)).json().account.id).toBe(id);
 });
 
 test('signing out ends that session and closes its socket', async () => {

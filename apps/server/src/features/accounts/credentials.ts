@@ -1,4 +1,5 @@
 import { ApiError } from '@alumni/contract';
+import { normalizeIP } from '@fastify/rate-limit';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import { inArray, sql } from 'drizzle-orm';
 import { HOUR, MINUTE, shifted } from '../../platform/clock';
@@ -64,7 +65,7 @@ export async function checkPassword(
   { account, address, password, storedHash }: Attempt,
 ): Promise<boolean> {
   const fromAnywhere = digest(account);
-  const fromAddress = `${fromAnywhere}.${digest(`${account} ${address}`)}`;
+  const fromAddress = `${fromAnywhere}.${digest(`${account} ${normalizeIP(address)}`)}`;
   await countAttempt(reading, fromAddress, 10, 15 * MINUTE);
   await countAttempt(reading, fromAnywhere, 100, HOUR);
   if (!(await passwordMatches(password, storedHash))) return false;
