@@ -57,6 +57,6 @@ it('lets a worker who is not approved read, but not comment', async () => {
   const post = await askedBy(await newStudent());
   await openApp(`/posts/${post.id}`, await newWorker({ verifyStatus: 'pending' }));
   await see(post.text);
-  await see('Verification pending');
+  await see('You can browse, but not message yet.');
   await seeNo('Your comment');
 });

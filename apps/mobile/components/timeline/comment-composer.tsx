@@ -2,6 +2,7 @@ import { commentInput, isBlank, LIMITS, type Post } from '@alumni/contract';
 import { size } from '@alumni/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { composerInputProps } from '@/components/chat/composer-input';
 import { FormField } from '@/components/form';
 import { Column, FailureLine, FieldNote, IconButton, Row, TextField } from '@/components/ui';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -19,6 +20,7 @@ export function CommentComposer({ post }: { post: Post }): ReactElement {
     clearOnDone: true,
   });
   const { failure, submit } = form;
+  const platform = composerInputProps(submit);
   return (
     <FormField form={form} name="text">
       {({ value, onChange, error }, focusRef) => (
@@ -30,6 +32,7 @@ export function CommentComposer({ post }: { post: Post }): ReactElement {
           <Row style={styles.line}>
             <Column grow>
               <TextField
+                {...platform}
                 ref={focusRef}
                 label={post.mine && post.showInitials ? `Your comment, as ${post.initials}` : 'Your comment'}
                 value={value}
@@ -39,7 +42,7 @@ export function CommentComposer({ post }: { post: Post }): ReactElement {
                 readOnly={write.busy}
                 multiline
                 limit={LIMITS.comment}
-                style={styles.input}
+                style={[styles.input, platform.style]}
               />
             </Column>
             <IconButton

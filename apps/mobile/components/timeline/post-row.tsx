@@ -1,5 +1,5 @@
 import { MOST_COMMENTS_COUNTED, type Post } from '@alumni/contract';
-import { size, space } from '@alumni/palette';
+import { size } from '@alumni/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Row, Touch } from '@/components/ui';
@@ -48,7 +48,7 @@ export function PostRow({ post, boost, onMenu, onOpen }: Props): ReactElement {
       ) : (
         text
       )}
-      <Row wrap style={styles.actions}>
+      <Row wrap gap="lg" style={{ rowGap: 0 }}>
         {onOpen && (
           <Button
             {...ACTION}
@@ -81,5 +81,4 @@ export function PostRow({ post, boost, onMenu, onOpen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   text: { minHeight: size.touch, justifyContent: 'center' },
-  actions: { columnGap: space.lg, rowGap: 0 },
 });

@@ -1,5 +1,5 @@
 import type { Post, PostComment } from '@alumni/contract';
-import { size, space } from '@alumni/palette';
+import { radius, size, space } from '@alumni/palette';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,7 +24,9 @@ function Byline({ writing }: Pick<Props, 'writing'>): ReactElement {
   const unnamed = mine ? 'You, under initials' : 'Under initials';
   const parts = (
     <>
-      <Avatar name={name} size={38} />
+      <View style={styles.ring}>
+        <Avatar name={name} size={38} />
+      </View>
       <Column grow style={styles.words}>
         <Row gap="xs">
           <Text variant="strong" numberOfLines={1} style={styles.name}>
@@ -82,6 +84,7 @@ export function WritingFrame({ writing, onMenu, children }: Props): ReactElement
 const useStyles = paletteStyles((colors) => ({
   frame: { gap: space.xs, paddingBottom: space.sm, borderBottomWidth: 1, borderBottomColor: colors.line },
   byline: { flex: 1, minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  ring: { borderRadius: radius.pill, borderWidth: 1, borderColor: colors.line },
   words: { gap: 0 },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },
