@@ -1,6 +1,6 @@
-import { World } from '../apps/server/test/world';
+import { unique, World } from '../apps/server/test/world';
 import { expect, expectAccessible, startEmptyServer, test } from './support/fixtures';
-import { button, openAs } from './support/steps';
+import { button, input, openAs } from './support/steps';
 
 test('acceptance 7: a free student meets the premium prompt, and once subscribed can ask another student', async ({
   world,
@@ -52,4 +52,22 @@ test('the demo’s button brings the next renewal forward', async ({ newWindow }
   } finally {
     await demo.stop();
   }
+});
+
+test('a locked filter leads to Premium, and is open on coming back', async ({ world, phoneOf }) => {
+  const company = unique();
+  await Promise.all([world.worker({ company, joinYear: 2015 }), world.worker({ company, joinYear: 2022 })]);
+  const page = await phoneOf(await world.student());
+  await page.getByRole('searchbox').fill(company);
+  const matches = page.getByRole('button', { name: company });
+  await expect(matches).toHaveCount(2);
+  await button(page, 'Filters').click();
+  await page.getByRole('button', { name: /^Join year/ }).click();
+  await button(page, 'See Premium').click();
+  await button(page, 'Subscribe').click();
+  await expect(button(page, 'Cancel subscription')).toBeVisible();
+  await button(page, 'Back').click();
+  await input(page, 'Join year').fill('２０１５');
+  await button(page, 'Show results').click();
+  await expect(matches).toHaveCount(1);
 });
