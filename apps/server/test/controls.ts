@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError, routes } from '@alumni/contract';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { carryOut } from '../src/admin/orders';
 import { users } from '../src/features/accounts/tables';
 import { profiles } from '../src/features/profiles/tables';
 import { suspensions } from '../src/features/safety/tables';
@@ -91,6 +92,13 @@ export function addControls(app: FastifyInstance, services: Services, clock: Mov
       announceChange(work, [body.userId], 'account');
     });
     return {};
+  });
+
+  app.post<{ Body: { email: string } }>('/test/reset-link', async ({ body }) => {
+    const output = { progress: () => undefined, write: async () => undefined };
+    return {
+      printed: await carryOut(services, app.listeningOrigin, { name: 'reset-password', ...body }, output),
+    };
   });
 
   app.post<{ Body: { userId: string } }>('/test/premium', async ({ body }) => {

@@ -4,7 +4,7 @@ import { eq, type SQL, sum } from 'drizzle-orm';
 import type { Download } from '../../http/api';
 import { isAnyOf, only } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/types';
-import type { FileKey, FileStore } from '../../platform/file-store';
+import { type FileKey, type FileStore, ifMissing } from '../../platform/file-store';
 import type { Work } from '../../platform/work';
 import type { Services } from '../../services';
 import { lockUsers } from '../accounts/locks';
@@ -25,7 +25,10 @@ export function attachmentOf({ id, name, mediaType, bytes, width, height }: File
 }
 
 export async function downloadOf(store: FileStore, file: FileRow): Promise<Download> {
-  return { name: file.name, mediaType: file.mediaType, content: await store.read(file) };
+  // It may have been erased since its record was read.
+  const content = await store.read(file).catch(ifMissing(undefined));
+  if (!content) throw new ApiError('not_found');
+  return { name: file.name, mediaType: file.mediaType, content };
 }
 
 export interface Upload {
@@ -114,7 +117,9 @@ export async function sweepOrphans(services: Services): Promise<void> {
   while (owners.length > 0) {
     const batch = owners.splice(0, OWNERS_PER_QUERY);
     const suspects = await unrecorded(db, batch, await store.keysOf(batch));
-    for (const ownerId of new Set(suspects.map((key) => key.ownerId)))
+    const members = await db.select({ id: users.id }).from(users).where(isAnyOf(users.id, batch));
+    const gone = batch.filter((ownerId) => !members.some(({ id }) => id === ownerId));
+    for (const ownerId of new Set([...gone, ...suspects.map((key) => key.ownerId)]))
       await removeUnrecorded(
         services,
         ownerId,
