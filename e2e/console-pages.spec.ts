@@ -48,7 +48,7 @@ test('every page opens from its link, in light and dark, with long Japanese text
     ['/recruiters', LONG_COMPANY],
     ['/users?text=あれくさんどら', worker.email],
     [`/users/${worker.id}`, 'Unsafe meeting'],
-    ['/words?list=watched', 'Show more'],
+    ['/words?list=watched&text=a', 'Show more'],
     ['/moderators', MODERATOR.email],
     ['/log?show=changes', 'Gave a yellow card'],
     ['/password', 'Current password'],
@@ -129,6 +129,19 @@ test('a new moderator signs in to a pasted link, changes their password, and is 
   await button(desk, 'Shut out Ren Ito').click();
   await button(desk, 'Shut out').click();
   await expect(button(theirs, 'Sign in')).toBeVisible();
+});
+
+test('the recruiter flag is granted and revoked', async ({ world, deskAt }) => {
+  const displayName = `Ken ${unique()}`;
+  const worker = await world.worker({ displayName });
+  await worker.call('askToBeRecruiter');
+  const desk = await deskAt('/recruiters');
+  const rowIn = (list: string) => region(desk, list).getByRole('listitem').filter({ hasText: displayName });
+  await rowIn('Asking for the flag').getByRole('button', { name: 'Grant' }).click();
+  await rowIn('Holding the flag').getByRole('button', { name: 'Revoke' }).click();
+  await button(desk, 'Revoke the flag').click();
+  await expect(rowIn('Holding the flag')).toHaveCount(0);
+  expect((await worker.call('getAccount')).profile?.isRecruiter).toBe(false);
 });
 
 test('a failed load offers a retry, and retrying a card whose answer was lost gives one card', async ({

@@ -108,6 +108,39 @@ test('an attachment opens, and a false flag is dismissed with its phrase allowed
   expect((await moderator.call('tryText', { body: { text } })).verdict).toBe('pass');
 });
 
+test('a post, a comment, an offer and a posting are each shown and removed', async ({ world, deskAt }) => {
+  const [{ call }, reader] = [await world.worker({ recruiter: true }), await world.student()];
+  const written = { title: 'Join us', body: 'We are hiring' };
+  const post = await call('createPost', { body: { text: 'What should I read?' } });
+  const params = { id: post.id };
+  await report(reader, 'post', post.id);
+  await report(reader, 'comment', (await call('createComment', { params, body: { text: 'Anyone?' } })).id);
+  await report(
+    reader,
+    'offer',
+    (await call('sendOffer', { body: { ...written, toId: reader.id, kind: 'scout' } })).id,
+  );
+  await report(
+    reader,
+    'posting',
+    (await call('publishPosting', { body: { ...written, deadline: await world.dateIn(9) } })).id,
+  );
+
+  const desk = await deskAt('/reported');
+  for (const [kind, text] of [
+    ['post', post.text],
+    ['comment', 'Anyone?'],
+    ['offer', written.body],
+    ['internship posting', written.body],
+  ]) {
+    await expect(desk.getByRole('checkbox', { name: `Remove the ${kind}`, exact: true })).toBeChecked();
+    await expect(region(desk, 'Evidence')).toContainText(text);
+    await button(desk, 'Take action').click();
+  }
+  await expect(desk.getByText('No reports are waiting')).toBeVisible();
+  expect((await reader.call('getPost', { params })).removed).toBe(true);
+});
+
 test('a case about a person removes nothing by default, and deleting asks first', async ({
   world,
   moderator,

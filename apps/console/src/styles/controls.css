@@ -72,6 +72,7 @@ button {
 }
 
 kbd {
+  display: inline-block;
   flex: none;
   min-width: 22px;
   padding: 0 6px;

@@ -19,7 +19,7 @@
   scroll-padding: 16px;
 }
 .queue-list > footer {
-  gap: 5px;
+  gap: 6px 14px;
   padding: 12px 16px;
   border-top: 1px solid var(--line);
   font-size: 12px;
@@ -44,6 +44,7 @@
 .queue-item {
   height: 100dvh;
   padding: 20px 16px 80px;
+  outline: none;
   overflow-y: auto;
   container-type: inline-size;
 }

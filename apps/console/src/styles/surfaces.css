@@ -147,8 +147,12 @@ mark {
 }
 .file img {
   max-width: 100%;
-  max-height: 70vh;
+  max-height: 36vh;
   cursor: zoom-in;
+}
+
+dialog .file img {
+  max-height: 70vh;
 }
 
 .blank {

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import type { Queue } from '../hooks/use-queue';
 import { useShortcut } from '../hooks/use-shortcut';
-import { Keys } from './button';
 import { TabTitle } from './layout';
 import { Paged } from './loaded';
 import { Blank } from './states';
@@ -15,6 +14,13 @@ interface QueueViewProps<Item> {
   empty: string;
   row(item: Item): ReactNode;
   children(openId: string): ReactNode;
+}
+
+const KEY_HINTS = { J: 'Next', K: 'Previous', Esc: 'Stop typing' };
+
+/** So that the arrow keys scroll the item that has just opened, and Tab goes on from there. */
+function takeFocus(pane: HTMLElement | null): void {
+  pane?.focus({ preventScroll: true });
 }
 
 function reveal(row: HTMLElement | null): void {
@@ -57,10 +63,14 @@ export function QueueView<Item extends { id: string }>({
           </Paged>
         </nav>
         <footer className="cluster caption">
-          <Keys keys="J" /> Next <Keys keys="K" /> Previous <Keys keys="Esc" /> Stop typing
+          {Object.entries(KEY_HINTS).map(([keys, effect]) => (
+            <span key={keys}>
+              <kbd>{keys}</kbd> {effect}
+            </span>
+          ))}
         </footer>
       </div>
-      <div key={openId} className="queue-item stack">
+      <div key={openId} ref={takeFocus} tabIndex={-1} className="queue-item stack">
         {openId
           ? children(openId)
           : pages.data?.length === 0 && (

@@ -1,6 +1,6 @@
 import { RULES, SURFACES, WORD_LISTS } from '@alumni/text-check';
 import { z } from 'zod';
-import { pageSize } from '../core/fields';
+import { pageSize, yesOrNo } from '../core/fields';
 import { LIMITS } from '../core/limits';
 import type { RouteTable } from '../core/route';
 import { exemptText } from '../core/text';
@@ -23,6 +23,8 @@ export const wordListRoutes = {
         max: LONGEST_LISTED_PHRASE,
         optional: true,
       }).default(''),
+      /** False leaves out the default words that no moderator has changed. */
+      builtIn: yesOrNo.default(true),
       cursor: exemptText('a cursor', { label: 'the cursor', max: 100, optional: true }).optional(),
       limit: pageSize.optional(),
     }),

@@ -2,7 +2,7 @@ import { LIMITS } from '@alumni/contract';
 import type { Penalty } from '@alumni/contract/console';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { flushSync } from 'react-dom';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { Abandoned } from '../../hooks/use-server-form';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
@@ -26,6 +26,7 @@ const CHOICES = [
 export function PenaltyFields({ optional }: { optional?: boolean }): ReactElement {
   const { field } = useController({ name: 'penalty' });
   const { setFocus } = useFormContext();
+  const { errors } = useFormState({ name: 'reason' });
 
   function choose(penalty: Penalty | null, radio: HTMLElement): void {
     // Someone stepping through the choices with the arrow keys keeps their place. Anyone else goes on to the reason.
@@ -50,7 +51,7 @@ export function PenaltyFields({ optional }: { optional?: boolean }): ReactElemen
           />
         ))}
       </fieldset>
-      {field.value && (
+      {(field.value || errors.reason) && (
         <TextField
           name="reason"
           label="Reason"

@@ -69,13 +69,21 @@ export function UserPage(): ReactElement {
     <Page key={id} title={record.data ? (record.data.name ?? NO_PROFILE) : 'User'}>
       <Loaded from={record}>
         {(user) => (
-          <Columns side={<PenaltyForm id={id} />}>
+          <Columns
+            side={
+              <>
+                <PenaltyForm id={id} />
+                {(user.suspension || user.cards.length > 0) && (
+                  <Card title="Penalties in force">
+                    {' '}
+                    <Penalties user={user} />{' '}
+                  </Card>
+                )}
+              </>
+            }
+          >
             <Profile user={user} />
-            {(user.suspension || user.cards.length > 0) && (
-              <Card title="Penalties in force">
-                <Penalties user={user} />
-              </Card>
-            )}
+
             <UserCases id={id} />
           </Columns>
         )}

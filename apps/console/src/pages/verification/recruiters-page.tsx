@@ -5,9 +5,9 @@ import { usePages } from '../../hooks/use-server';
 import { notify } from '../../lib/notice';
 import { call, refreshAll } from '../../lib/server';
 import { ServerButton } from '../../ui/button';
+import { ConfirmButton } from '../../ui/dialog';
 import { Avatar, Card, Page } from '../../ui/layout';
 import { Paged } from '../../ui/loaded';
-import { ConfirmButton } from '../../ui/dialog';
 
 function RecruiterRow({
   userId,

@@ -1,6 +1,6 @@
 import { type ListEntry, WORD_LISTS, type WordList } from '@alumni/text-check';
 import { BookA, Pencil, Plus, Trash2 } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useAddressChoice, useAddressText } from '../../hooks/use-address';
 import { usePages } from '../../hooks/use-server';
 import { notify } from '../../lib/notice';
@@ -9,6 +9,7 @@ import { ruleName, ruleTone } from '../../lib/wording';
 import { ConfirmButton, DialogButton } from '../../ui/dialog';
 import { Badge, Card, Columns, Page, Segments } from '../../ui/layout';
 import { Paged } from '../../ui/loaded';
+import { Option } from '../../ui/option';
 import { Blank } from '../../ui/states';
 import { TestBox } from './test-box';
 import { LIST_EFFECTS, LIST_NAMES, WordForm } from './word-form';
@@ -49,10 +50,26 @@ function WordRow({ entry }: { entry: ListEntry }): ReactElement {
   );
 }
 
+function Filter({ text, onChange }: { text: string; onChange(text: string): void }): ReactElement {
+  const box = useRef<HTMLInputElement>(null);
+  // Follows the address after Back, but never rewrites the box while it is typed in, which upsets Japanese input.
+  useEffect(() => {
+    if (box.current && box.current !== document.activeElement) box.current.value = text;
+  }, [text]);
+  return (
+    <label className="field">
+      Filter the lists
+      <input ref={box} type="search" autoComplete="off" onChange={({ target }) => onChange(target.value)} />
+    </label>
+  );
+}
+
 export function WordListsPage(): ReactElement {
   const [list, showList] = useAddressChoice('list', WORD_LISTS);
   const [text, filter] = useAddressText('text', { replace: true });
-  const words = usePages('listWords', { query: { list, text } });
+  // The built-in lists are full of slurs, which nobody should have to read just to add a word.
+  const [builtIn, showBuiltIn] = useState(false);
+  const words = usePages('listWords', { query: { list, text, builtIn: builtIn || text !== '' } });
   const counts = words.firstPage?.counts;
   const names = Object.fromEntries(
     WORD_LISTS.map((name) => [
@@ -86,20 +103,25 @@ export function WordListsPage(): ReactElement {
         <Card>
           <Segments label="Lists" names={names} chosen={list} choose={showList} />
           <p className="quiet">{LIST_EFFECTS[list]}</p>
-          <label className="field">
-            Filter the lists
-            <input
-              type="search"
-              defaultValue={text}
-              autoComplete="off"
-              onChange={({ target }) => filter(target.value)}
+          <Filter text={text} onChange={filter} />
+          {!text && (
+            <Option
+              type="checkbox"
+              label="Show the built-in words, which are offensive"
+              checked={builtIn}
+              onChange={() => showBuiltIn(!builtIn)}
             />
-          </label>
+          )}
           <Paged
             from={words}
             empty={
-              <Blank icon={BookA} title={text ? 'Nothing on this list matches' : 'This list is empty'}>
-                {text ? 'Try another list, or a shorter filter.' : 'Choose Add words to start it.'}
+              <Blank
+                icon={BookA}
+                title={text ? 'Nothing on this list matches' : 'No moderator has added to this list'}
+              >
+                {text
+                  ? 'Try another list, or a shorter filter.'
+                  : 'Add words, or use the filter to find a built-in one.'}
               </Blank>
             }
           >

@@ -1,7 +1,6 @@
-import { createApiClient } from '@alumni/contract';
-import { consoleRoutes } from '@alumni/contract/console';
 import { afterAll, expect, test } from 'vitest';
 import { documentsForm } from '../../../test/files';
+import { consoleAt } from '../../../test/moderator';
 import { codeOf } from '../../../test/refusal';
 import { startTestServer } from '../../../test/server';
 import { PASSWORD, unique } from '../../../test/world';
@@ -10,8 +9,7 @@ import { firstModeratorLink } from './sign-in';
 const { world, url, services, close } = await startTestServer();
 afterAll(close);
 
-const consoleAs = (token: string | null) =>
-  createApiClient(consoleRoutes, { baseUrl: url, token: () => token });
+const consoleAs = (token: string | null) => consoleAt(url, token);
 const code = (await firstModeratorLink(services, url))?.split('#')[1] ?? '';
 const first = { code, name: 'Mod', email: 'mod@example.com', password: PASSWORD };
 const guessedCode = await codeOf(

@@ -137,6 +137,7 @@ describe('word lists', () => {
     const { text, rule } = banned[banned.length - 1];
     const listed = async () =>
       (await desk('listWords', { query: { text } })).items.some((entry) => entry.text === text);
+    expect((await desk('listWords', { query: { text, builtIn: false } })).items).toEqual([]);
     await desk('removeWord', { body: { text } });
     expect(await listed()).toBe(false);
     await desk('saveWords', { body: { lines: text, list: 'banned', rule } });

@@ -71,24 +71,27 @@ export function wordListRoutes(api: Api, { wordList, transact }: Services): void
     });
   }
 
-  api.handle(consoleRoutes.listWords, async (_, { query: { list, text, cursor, limit = Infinity } }) => {
-    const sought = matchKey(text);
-    const matching = [...(await wordList.current()).words.values()]
-      .filter(({ entry }) => !sought || matchKey(entry.text).includes(sought))
-      .sort((a, b) => b.changedAt - a.changedAt);
-    const counts = { banned: 0, watched: 0, allowed: 0 };
-    for (const { entry } of matching) counts[entry.list]++;
-    const page = toPage(
-      pastCursor(
-        matching.filter(({ entry }) => !list || entry.list === list),
-        cursor,
-      ),
-      limit,
-      (word) => [word.changedAt, markOf(word)],
-      ({ entry }) => entry,
-    );
-    return { ...page, counts };
-  });
+  api.handle(
+    consoleRoutes.listWords,
+    async (_, { query: { list, text, builtIn, cursor, limit = Infinity } }) => {
+      const sought = matchKey(text);
+      const matching = [...(await wordList.current()).words.values()]
+        .filter(({ entry }) => !sought || matchKey(entry.text).includes(sought))
+        .sort((a, b) => b.changedAt - a.changedAt);
+      const counts = { banned: 0, watched: 0, allowed: 0 };
+      for (const { entry } of matching) counts[entry.list]++;
+      const wanted = matching.filter(
+        ({ entry, changedAt }) => (!list || entry.list === list) && (builtIn || changedAt > 0),
+      );
+      const page = toPage(
+        pastCursor(wanted, cursor),
+        limit,
+        (word) => [word.changedAt, markOf(word)],
+        ({ entry }) => entry,
+      );
+      return { ...page, counts };
+    },
+  );
 
   api.handle(consoleRoutes.saveWords, async (_, { caller, body }) =>
     apply(caller, changeOf(await wordList.current(), body)),
