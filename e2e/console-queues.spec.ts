@@ -25,6 +25,7 @@ test('a queue is worked from the keyboard alone', async ({ world, deskAt }) => {
     await desk.keyboard.press('y');
     await expect(input(desk, 'Reason')).toBeFocused();
     await desk.keyboard.type('jokes, rudeness');
+    await input(desk, 'Reason').dispatchEvent('keydown', { key: 'Enter', isComposing: true });
     await desk.keyboard.press('Escape');
     await press('j', 'Second thing');
     await expect(desk.getByRole('radio', { name: 'No penalty' })).toBeChecked();
@@ -49,6 +50,7 @@ test('a queue is worked from the keyboard alone', async ({ world, deskAt }) => {
     await expect(notice(desk)).toContainText('Content removed.');
     await desk.keyboard.press('r');
     await desk.keyboard.press('s');
+    await expect(input(desk, 'Reason')).toBeFocused();
     await desk.keyboard.type('Threats');
     await desk.keyboard.press('Enter');
     await expect(desk.getByText('No reports are waiting')).toBeVisible();
@@ -186,6 +188,7 @@ test('documents are rejected and approved, and a double click decides only one',
   await expect(claim).toContainText('First Person');
   await desk.keyboard.press('r');
   await button(desk, 'Unreadable').click();
+  await expect(input(desk, 'Reason')).toBeFocused();
   await desk.keyboard.press('Enter');
 
   await expect(claim).toContainText('Second Person');

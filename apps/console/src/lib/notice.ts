@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useSession } from './server';
 
 interface Notice {
   text: string;
@@ -7,6 +8,8 @@ interface Notice {
 }
 
 export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+useSession.subscribe(() => useNotice.setState({ notice: null }));
 
 /** Confirms an action whose result may no longer be on screen. */
 export function notify(text: string, review?: string): void {

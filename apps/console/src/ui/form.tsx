@@ -1,5 +1,12 @@
 import { Eye, EyeOff } from 'lucide-react';
-import { type ComponentProps, type ReactElement, type ReactNode, useId, useState } from 'react';
+import {
+  type ComponentProps,
+  type KeyboardEvent,
+  type ReactElement,
+  type ReactNode,
+  useId,
+  useState,
+} from 'react';
 import { type FieldValues, FormProvider, useController, useFormState } from 'react-hook-form';
 import type { ServerForm } from '../hooks/use-server-form';
 import { Button, type ButtonProps } from './button';
@@ -91,6 +98,21 @@ export function TextField({
 
 export function TextArea({ rows, ...field }: FieldProps & { rows: number }): ReactElement {
   return <Field {...field} control={(wiring) => <textarea rows={rows} {...wiring} />} />;
+}
+
+function submitOnEnter(event: KeyboardEvent<HTMLTextAreaElement>): void {
+  // The Enter that confirms a Japanese conversion must not submit. Safari marks it only by this key code.
+  const isConverting = event.nativeEvent.isComposing || event.keyCode === 229;
+  if (event.key !== 'Enter' || event.shiftKey || isConverting) return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.form?.requestSubmit();
+}
+
+/** Wraps, so that a whole sentence can be read, but submits on Enter as a single line does. */
+export function SentenceField(field: FieldProps): ReactElement {
+  return (
+    <Field {...field} control={(wiring) => <textarea rows={2} onKeyDown={submitOnEnter} {...wiring} />} />
+  );
 }
 
 export function PasswordField({ isNew, ...field }: FieldProps & { isNew?: boolean }): ReactElement {

@@ -19,11 +19,13 @@ function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
   const { rule, authorName, openedAt, reportCount } = summary;
   return (
     <>
-      <span className="spread">
+      <span className="cluster">
         <Badge tone={ruleTone(rule)}>{ruleName(rule)}</Badge>
+      </span>
+      <span className="spread">
+        <strong className="clipped">{authorName ?? NO_PROFILE}</strong>
         <span className="caption">{formatAge(openedAt)}</span>
       </span>
-      <strong className="clipped">{authorName ?? NO_PROFILE}</strong>
       <span className="caption">
         {subjectOf(summary)}
         {reportCount > 0 && ` · ${counted(reportCount, 'report')}`}

@@ -6,7 +6,7 @@ import { useController, useFormContext, useFormState } from 'react-hook-form';
 import { Abandoned } from '../../hooks/use-server-form';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
-import { TextField } from '../../ui/form';
+import { SentenceField } from '../../ui/form';
 import { Option } from '../../ui/option';
 
 export const PENALTY_OUTCOMES: Record<Penalty, string> = {
@@ -52,7 +52,7 @@ export function PenaltyFields({ optional }: { optional?: boolean }): ReactElemen
         ))}
       </fieldset>
       {(field.value || errors.reason) && (
-        <TextField
+        <SentenceField
           name="reason"
           label="Reason"
           hint={field.value === 'delete' ? undefined : 'The user will read this.'}

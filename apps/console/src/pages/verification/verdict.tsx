@@ -5,7 +5,7 @@ import { notify } from '../../lib/notice';
 import { call } from '../../lib/server';
 import { ServerButton } from '../../ui/button';
 import { DialogButton } from '../../ui/dialog';
-import { Form, Submit, TextField } from '../../ui/form';
+import { Form, SentenceField, Submit } from '../../ui/form';
 import { Card } from '../../ui/layout';
 import { Option } from '../../ui/option';
 
@@ -38,7 +38,11 @@ function Rejection({ submission: { id, profile }, onDecided }: VerdictProps): Re
   }
   return (
     <Form form={form}>
-      <TextField name="reason" label="Reason" hint="The worker will read this, and can send new documents." />
+      <SentenceField
+        name="reason"
+        label="Reason"
+        hint="The worker will read this, and can send new documents."
+      />
       <div className="cluster" role="group" aria-label="Usual wordings">
         {Object.entries(USUAL_REASONS).map(([name, reason]) => (
           <button key={name} type="button" className="chip" onClick={() => fillIn(reason)}>
