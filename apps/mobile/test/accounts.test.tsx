@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, press, quitApp, see, seePath, setOnline } from './support/app';
 import { phone } from './support/phone';
-import { newStudent, newWorker, PASSWORD, suspend, unique } from './support/server';
+import { PASSWORD, unique, world } from './support/world';
 
 const storedCache = async () => (await AsyncStorage.getItem('query-cache')) ?? '';
 
@@ -23,7 +23,7 @@ it('registers with a full-width address, and keeps the token in the keychain alo
 });
 
 it('keeps what was typed after a wrong password, then opens the link that was followed', async () => {
-  const student = await newStudent();
+  const student = await world.student();
   await openApp('/blocked');
   await fill({ 'E-mail': student.email, Password: 'not the right one' });
   await press('Sign in');
@@ -36,18 +36,18 @@ it('keeps what was typed after a wrong password, then opens the link that was fo
 });
 
 it('leads to Sign-in when the session has ended elsewhere', async () => {
-  const student = await newStudent();
-  await student.api('logout');
+  const student = await world.student();
+  await student.call('logout');
   await openApp('/my-page', student);
   await seePath('/sign-in');
   expect(phone.keychain.size).toBe(0);
 });
 
 it('shows only the notice from the moment of a suspension', async () => {
-  const student = await newStudent();
+  const student = await world.student();
   await openApp('/my-page', student);
   await see('Edit profile');
-  await suspend(student, 'Repeated insults');
+  await world.suspend(student, 'Repeated insults');
   await see('Your account is suspended');
   await see('Repeated insults');
   expect(screen.queryByRole('tab')).toBeNull();
@@ -55,7 +55,7 @@ it('shows only the notice from the moment of a suspension', async () => {
 
 it('shows Search from the cache after a restart offline, and clears it on sign-out', async () => {
   const company = unique('Cached');
-  const [student] = await Promise.all([newStudent(), newWorker({ company })]);
+  const [student] = await Promise.all([world.student(), world.worker({ company })]);
   await openApp('/', student);
   await fill({ 'Search by company': company });
   await waitFor(async () =>
@@ -79,12 +79,12 @@ it('shows Search from the cache after a restart offline, and clears it on sign-o
 
 it('starts without a cache that cannot be read', async () => {
   await AsyncStorage.setItem('query-cache', '{"version":');
-  await openApp('/', await newStudent());
+  await openApp('/', await world.student());
   await see('Find someone to ask');
 });
 
 it('puts a wrong current password beside its field, and stays signed in', async () => {
-  await openApp('/password', await newStudent());
+  await openApp('/password', await world.student());
   await fill({ 'Current password': 'not the right one', 'New password': 'seven quiet lanterns' });
   await press('Save password');
   await waitFor(() => expect(screen.getByLabelText('Current password').props['aria-invalid']).toBe(true));
@@ -95,14 +95,14 @@ it('puts a wrong current password beside its field, and stays signed in', async 
 });
 
 it('deletes the account only after a confirmation', async () => {
-  const student = await newStudent();
+  const student = await world.student();
   await openApp('/delete-account', student);
   await press('Delete my account');
   await press('Keep it');
-  await expect(student.api('getAccount')).resolves.toMatchObject({ id: student.id });
+  await expect(student.call('getAccount')).resolves.toMatchObject({ id: student.id });
 
   await press('Delete my account');
   await press('Delete for good');
   await seePath('/sign-in');
-  await expect(student.api('getAccount')).rejects.toMatchObject({ code: 'signed_out' });
+  await expect(student.call('getAccount')).rejects.toMatchObject({ code: 'signed_out' });
 });

@@ -1,10 +1,9 @@
-import { World } from '../../server/test/world';
 import { openApp, press, see, seeNo, seePath } from './support/app';
-import { fakeOrigin, newStudent, newWorker } from './support/server';
+import { world } from './support/world';
 
 it('subscribes after a lost answer with one grant, then cancels', async () => {
-  const student = await newStudent();
-  await new World(fakeOrigin()).setFault({ route: 'subscribe', userId: student.id, fail: 'after' });
+  const student = await world.student();
+  await world.setFault({ route: 'subscribe', userId: student.id, fail: 'after' });
   await openApp('/my-page', student);
   await see(/Nothing is charged/);
   await press('Subscribe');
@@ -22,16 +21,16 @@ it('subscribes after a lost answer with one grant, then cancels', async () => {
 
 it('asks before spending a point on a sixth request', async () => {
   const [student, last, ...workers] = await Promise.all([
-    newStudent(),
-    ...Array.from({ length: 6 }, () => newWorker()),
+    world.student(),
+    ...Array.from({ length: 6 }, () => world.worker()),
   ]);
-  await student.api('subscribe');
-  for (const { id } of workers) await student.api('sendRequest', { body: { toId: id, presetId: 1 } });
+  await student.call('subscribe');
+  for (const { id } of workers) await student.call('sendRequest', { body: { toId: id, presetId: 1 } });
   await openApp(`/people/${last.id}/request`, student);
   await press('May I ask about your daily work?', 'radio');
   await press('Send request');
   await see('Send this one for 1 point? You have 60.');
   await press('Use 1 point');
   await seePath(`/people/${last.id}`);
-  expect((await student.api('getAccount')).points).toBe(59);
+  expect((await student.call('getAccount')).points).toBe(59);
 });

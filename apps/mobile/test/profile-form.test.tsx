@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, press, see, seePath } from './support/app';
-import { newAccount, newStudent, newWorker, failOnce, watchCalls } from './support/server';
+import { watchCalls } from './support/network';
+import { failOnce, world } from './support/world';
 
 it('sets up a worker typed in Japanese, and goes on to verification', async () => {
-  const user = await newAccount();
+  const user = await world.account();
   await openApp('/', user);
   await press('Working person', 'radio');
   await press('Save and continue');
@@ -28,7 +29,7 @@ it('sets up a worker typed in Japanese, and goes on to verification', async () =
   await fill({ Initials: 'ｔｙ' });
   await press('Save and continue');
   await seePath('/verification');
-  expect((await user.api('getAccount')).profile).toMatchObject({
+  expect((await user.call('getAccount')).profile).toMatchObject({
     displayName: '山田 太郎',
     initials: 'T.Y.',
     university: 'ワセダ大学',
@@ -38,7 +39,7 @@ it('sets up a worker typed in Japanese, and goes on to verification', async () =
 });
 
 it('keeps the work fields through a change of role', async () => {
-  await openApp('/', await newAccount());
+  await openApp('/', await world.account());
   await press('Working person', 'radio');
   await fill({ Company: 'Aozora' });
   await press('Student', 'radio');
@@ -49,7 +50,7 @@ it('keeps the work fields through a change of role', async () => {
 
 it('refuses a phone number at once, and tells the server only the rule', async () => {
   const bio = 'Call me on 090-1234-5678';
-  await openApp('/edit-profile', await newStudent());
+  await openApp('/edit-profile', await world.student());
   const calls = watchCalls();
   await fill({ Bio: bio });
   await press('Save');
@@ -69,18 +70,18 @@ it('refuses a phone number at once, and tells the server only the rule', async (
 });
 
 it('keeps the form after a failed save, and saves on Retry', async () => {
-  const student = await newStudent();
+  const student = await world.student();
   await openApp('/edit-profile', student);
   await fill({ Bio: 'I study marine biology.' });
   await failOnce(student, 'saveProfile');
   await press('Save');
   await press('Retry');
   await see('Profile saved.');
-  expect((await student.api('getAccount')).profile?.bio).toBe('I study marine biology.');
+  expect((await student.call('getAccount')).profile?.bio).toBe('I study marine biology.');
 });
 
 it('asks before Back loses an edit', async () => {
-  await openApp('/edit-profile', await newStudent());
+  await openApp('/edit-profile', await world.student());
   await fill({ Bio: 'Half a thought' });
   await press('Back');
   await press('Keep editing');
@@ -92,12 +93,12 @@ it('asks before Back loses an edit', async () => {
 });
 
 it('warns a verified worker before a new company costs their approval', async () => {
-  const worker = await newWorker();
+  const worker = await world.worker();
   await openApp('/edit-profile', worker);
   await fill({ Company: 'Another Company' });
   await press('Save');
   await press('Cancel');
-  expect((await worker.api('getAccount')).profile?.verifyStatus).toBe('approved');
+  expect((await worker.call('getAccount')).profile?.verifyStatus).toBe('approved');
 
   await press('Save');
   await press('Save and verify again');

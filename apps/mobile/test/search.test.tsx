@@ -1,15 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fill, openApp, press, see, seeNo, seePath } from './support/app';
-import { newStudent, newWorker, failOnce, unique, watchCalls } from './support/server';
+import { watchCalls } from './support/network';
+import { failOnce, pendingWorker, unique, world } from './support/world';
 
 const requestButton = () => screen.findByRole('button', { name: 'Send talk request' });
 
 it('filters by company and job type, and says why each person is shown', async () => {
   const company = unique('Kaisha');
   const [student] = await Promise.all([
-    newStudent({ industries: ['finance'] }),
-    newWorker({ displayName: 'Aiko Analyst', company, industry: 'finance', jobType: 'アナリスト' }),
-    newWorker({ displayName: 'Ken Seller', company, jobType: 'Sales' }),
+    world.student({ industries: ['finance'] }),
+    world.worker({ displayName: 'Aiko Analyst', company, industry: 'finance', jobType: 'アナリスト' }),
+    world.worker({ displayName: 'Ken Seller', company, jobType: 'Sales' }),
   ]);
   await openApp('/', student);
   await press('Filters');
@@ -28,14 +29,14 @@ it('filters by company and job type, and says why each person is shown', async (
 });
 
 it('puts the premium filters behind the prompt', async () => {
-  await openApp('/', await newStudent());
+  await openApp('/', await world.student());
   await press('Filters');
   await press(/Minimum rating/);
   await see(/part of Premium/);
 });
 
 it('offers Retry when the list fails', async () => {
-  const student = await newStudent();
+  const student = await world.student();
   await failOnce(student, 'listBlocks');
   await openApp('/blocked', student);
   await press('Retry');
@@ -43,7 +44,7 @@ it('offers Retry when the list fails', async () => {
 });
 
 it('turns the request off for a worker who is not yet approved', async () => {
-  const [student, worker] = await Promise.all([newStudent(), newWorker({ verifyStatus: 'pending' })]);
+  const [student, worker] = await Promise.all([world.student(), pendingWorker()]);
   await openApp(`/people/${student.id}`, worker);
   expect(await requestButton()).toBeDisabled();
   await press('Verification pending');
@@ -51,18 +52,18 @@ it('turns the request off for a worker who is not yet approved', async () => {
 });
 
 it('follows a request from sent to withdrawn, and a pause', async () => {
-  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
-  await student.api('sendRequest', { body: { toId: worker.id, presetId: 1 } });
+  const [student, worker] = await Promise.all([world.student(), world.worker()]);
+  await student.call('sendRequest', { body: { toId: worker.id, presetId: 1 } });
   await openApp(`/people/${worker.id}`, student);
   await press('Withdraw');
-  await worker.api('updateSettings', { body: { paused: true } });
+  await worker.call('updateSettings', { body: { paused: true } });
   await press('Withdraw request');
   await see(/not taking new requests/);
   expect(await requestButton()).toBeDisabled();
 });
 
 it('retries a failed report under the same client id', async () => {
-  const [student, worker] = await Promise.all([newStudent(), newWorker()]);
+  const [student, worker] = await Promise.all([world.student(), world.worker()]);
   await openApp(`/people/${worker.id}`, student);
   const calls = watchCalls();
   await press('Report');
@@ -84,7 +85,7 @@ it('retries a failed report under the same client id', async () => {
 
 it('takes a blocked person out of Search, and brings them back on Unblock', async () => {
   const [company, displayName] = [unique('Blocked'), unique('Jun')];
-  const [student] = await Promise.all([newStudent(), newWorker({ displayName, company })]);
+  const [student] = await Promise.all([world.student(), world.worker({ displayName, company })]);
   await openApp('/', student);
   await fill({ 'Search by company': company });
   await waitFor(() => expect(screen.getAllByText('No reviews yet')).toHaveLength(1));
@@ -104,7 +105,7 @@ it('takes a blocked person out of Search, and brings them back on Unblock', asyn
 });
 
 it('moves a switch back when its save fails, and forward on Retry', async () => {
-  const student = await newStudent();
+  const student = await world.student();
   await openApp('/my-page', student);
   const pause = () => screen.getByRole('switch', { name: 'Pause requests and offers' });
   await failOnce(student, 'updateSettings');
@@ -114,5 +115,5 @@ it('moves a switch back when its save fails, and forward on Retry', async () => 
 
   await press('Retry');
   await waitFor(() => expect(pause()).toBeChecked());
-  expect((await student.api('getAccount')).paused).toBe(true);
+  expect((await student.call('getAccount')).paused).toBe(true);
 });

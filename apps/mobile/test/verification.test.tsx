@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fill, openApp, press, see } from './support/app';
 import { cachedFiles, offerFile, phone } from './support/phone';
-import { newWorker, reject, failOnce } from './support/server';
+import { failOnce, pendingWorker, world } from './support/world';
 
 async function choosePhoto(document: string) {
   offerFile();
@@ -17,7 +17,7 @@ async function addBoth() {
 }
 
 it('sends a camera shot and a library photo, compressed, and leaves neither on the phone', async () => {
-  const worker = await newWorker({ verifyStatus: 'none' });
+  const worker = await world.unverifiedWorker();
   await openApp('/verification', worker);
   await press('Send for review');
   expect(await screen.findAllByText('Add a photo of this document.')).toHaveLength(2);
@@ -37,7 +37,7 @@ it('sends a camera shot and a library photo, compressed, and leaves neither on t
     { width: 2200, height: 1650, format: 'jpeg' },
     { width: 800, height: 500, format: 'jpeg' },
   ]);
-  expect((await worker.api('getAccount')).profile).toMatchObject({
+  expect((await worker.call('getAccount')).profile).toMatchObject({
     verifyStatus: 'pending',
     recruiterRequested: true,
   });
@@ -47,7 +47,7 @@ it('sends a camera shot and a library photo, compressed, and leaves neither on t
 it('explains a refused camera, and offers the settings and a file picker', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   phone.cameraAllowed = false;
-  await openApp('/verification', await newWorker({ verifyStatus: 'none' }));
+  await openApp('/verification', await world.unverifiedWorker());
   await press('Take photo: identity document');
   await see(/needs a picture of this document/);
   await press('Open settings');
@@ -63,10 +63,10 @@ it('explains a refused camera, and offers the settings and a file picker', async
 });
 
 it('shows why documents were rejected, and takes new ones even if the first upload fails', async () => {
-  const worker = await newWorker({ verifyStatus: 'pending' });
+  const worker = await pendingWorker();
   await openApp('/verification', worker);
   await see('Your documents are in review');
-  await reject(worker, 'The photo is blurred.');
+  await world.decide(worker, { approve: false, reason: 'The photo is blurred.' });
   await see('The photo is blurred.');
 
   await addBoth();

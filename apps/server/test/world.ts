@@ -36,9 +36,9 @@ export interface Actor {
 export type ProfileBody = RouteInput<Routes['saveProfile']>['body'];
 export type VisitBody = RouteInput<Routes['proposeVisit']>['body'];
 
-/** Letters that no other test will use, and that spell no word. */
-export function unique() {
-  return Array.from({ length: 10 }, () => 'bdghjlmqrvwz'[Math.floor(Math.random() * 12)]).join('');
+/** Adds letters that no other test will use, and that spell no word. */
+export function unique(stem = '') {
+  return stem + Array.from({ length: 10 }, () => 'bdghjlmqrvwz'[Math.floor(Math.random() * 12)]).join('');
 }
 
 export function studentProfile(changes: Partial<ProfileBody> = {}): ProfileBody {

@@ -6,7 +6,6 @@ import * as sockets from '@/services/socket';
 import { fill, openApp, press, see, seeNo, seePath, setOnline } from '../support/app';
 import { offerFile, readUri } from '../support/phone';
 import { world } from '../support/world';
-import { proposeVisit, startedVisit } from '../../../server/test/talk-scenes';
 import { ScriptedSocket } from './scripted-socket';
 
 const PLEDGE = 'I pledge that no alcohol will be served';
@@ -38,13 +37,13 @@ test('a request is sent from the picker and shows as waiting', async () => {
   await press('Could you tell me how you chose your company?', 'radio');
   await press('Send request');
   await seePath(`/people/${worker.id}`);
-  expect((await worker.api('listRequests')).items).toMatchObject([{ presetId: 2, state: 'pending' }]);
+  expect((await worker.call('listRequests')).items).toMatchObject([{ presetId: 2, state: 'pending' }]);
 });
 
 test('past the day’s limit and with no points, the picker explains the limit and sends nothing', async () => {
   const student = await world.student();
   for (let sent = 0; sent < 5; sent++) {
-    await student.api('sendRequest', { body: { toId: (await world.worker()).id, presetId: 1 } });
+    await student.call('sendRequest', { body: { toId: (await world.worker()).id, presetId: 1 } });
   }
   const worker = await world.worker();
   await openApp(`/people/${worker.id}/request`, student);
@@ -54,18 +53,18 @@ test('past the day’s limit and with no points, the picker explains the limit a
   await see('You have used today’s 5 requests');
   await see(/part of Premium/);
   await press('Not now');
-  expect((await worker.api('listRequests')).items).toEqual([]);
+  expect((await worker.call('listRequests')).items).toEqual([]);
 });
 
 test('accepting a request opens its thread, and chat flows both ways', async () => {
   const [student, worker] = [await world.student(), await world.worker()];
-  await student.api('sendRequest', { body: { toId: worker.id, presetId: 1 } });
+  await student.call('sendRequest', { body: { toId: worker.id, presetId: 1 } });
   await openApp('/talks', worker);
   await press('Accept');
   await write('よろしくお願いします');
-  const latest = async () => (await student.api('listThreads')).items[0];
+  const latest = async () => (await student.call('listThreads')).items[0];
   await waitFor(async () => expect((await latest()).lastMessage.text).toBe('よろしくお願いします'));
-  await student.api('sendMessage', { params: { id: (await latest()).id }, body: { text: 'Thank you' } });
+  await student.call('sendMessage', { params: { id: (await latest()).id }, body: { text: 'Thank you' } });
   await see('Thank you');
 });
 
@@ -86,7 +85,7 @@ test('a refusal on the socket returns the text, and a removal replaces it', asyn
   await see('Solicitation is against the rules.');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('A newly listed phrase');
 
-  const [opening] = (await student.api('listMessages', { params: { id: threadId } })).items;
+  const [opening] = (await student.call('listMessages', { params: { id: threadId } })).items;
   act(() =>
     wire.play({ type: 'removed', threadId, messageId: opening.id, changedAt: '2999-01-01T00:00:00.000Z' }),
   );
@@ -107,7 +106,7 @@ test('the socket closes in the background, and the thread catches up on return',
   await see('May I ask about your daily work?');
   become('background');
   expect(wire.isOpen).toBe(false);
-  await worker.api('sendMessage', { params: { id: threadId }, body: { text: 'While you were away' } });
+  await worker.call('sendMessage', { params: { id: threadId }, body: { text: 'While you were away' } });
   become('active');
   await see('While you were away');
 });
@@ -155,14 +154,17 @@ test('the visit form names a private place and a missing pledge together', async
 
 test('an accepted visit sets a reminder, which goes when the other side cancels', async () => {
   const { student, worker, threadId } = await world.talk();
-  const visit = await proposeVisit(worker, threadId);
+  const visit = await worker.call('proposeVisit', {
+    params: { id: threadId },
+    body: await world.visitPlan(),
+  });
   const remind = spy(notifier, 'remind');
   await openApp(`/threads/${threadId}`, student);
   await press(PLEDGE, 'checkbox');
   await press('Accept');
   const at = Date.parse(visit.start) - 3_600_000;
   await waitFor(() => expect(remind).toHaveBeenLastCalledWith([expect.objectContaining({ at })]));
-  await worker.api('cancelVisit', { params: { id: visit.id } });
+  await worker.call('cancelVisit', { params: { id: visit.id } });
   await see('Cancelled');
   await waitFor(() => expect(remind).toHaveBeenLastCalledWith([]));
 });
@@ -174,7 +176,7 @@ test('a message raises a notification, whose tap opens the thread', async () => 
   const onReceive = spy(notifier, 'onReceive');
   await openApp('/talks', student);
   await see(/May I ask/);
-  const message = await worker.api('sendMessage', {
+  const message = await worker.call('sendMessage', {
     params: { id: threadId },
     body: { text: 'Private words' },
   });
@@ -185,8 +187,9 @@ test('a message raises a notification, whose tap opens the thread', async () => 
 });
 
 test('a student can say that a visit broke the rules without reviewing it', async () => {
-  const { student, worker, threadId, visit } = await startedVisit(world);
-  await worker.api('completeVisit', { params: { id: visit.id } });
+  const { student, worker, threadId, visit } = await world.acceptedVisit();
+  await world.advance({ days: 2 });
+  await worker.call('completeVisit', { params: { id: visit.id } });
   await openApp(`/threads/${threadId}`, student);
   await press('Did it keep to the rules?');
   await press('No', 'radio');
