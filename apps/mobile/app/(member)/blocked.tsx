@@ -33,7 +33,7 @@ export default function Blocked(): ReactElement {
         renderItem={(person) => (
           <Card>
             <Row gap="md">
-              <Avatar name={person.initials} />
+              <Avatar initials={person.initials} />
               <Column gap="xs" grow>
                 <Text variant="name" numberOfLines={2}>
                   {person.name}

@@ -55,7 +55,7 @@ export function ThreadView({ thread }: { thread: Thread }): ReactElement {
       fallback="/talks"
       title={other?.name ?? WITHDRAWN_USER}
       subtitle={online && !ready ? 'Connecting…' : other ? affiliationOf(other) : undefined}
-      leading={<Avatar name={other?.initials ?? null} />}
+      leading={<Avatar initials={other?.initials ?? null} />}
       actions={
         other && <IconButton icon="ellipsis-vertical" label="Talk options" onPress={() => openMenu(null)} />
       }

@@ -10,7 +10,7 @@ export function OwnCard(): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={initials} size={54} />
+        <Avatar initials={initials} size={54} />
         <Column grow>
           <View>
             <Text variant="name" numberOfLines={2}>

@@ -44,7 +44,7 @@ export function PersonOverview({
     <>
       <Card style={styles.hero}>
         <Column gap="xs" style={styles.identity}>
-          <Avatar name={person.initials} size={112} />
+          <Avatar initials={person.initials} size={112} />
           <Text variant="title" center style={styles.name}>
             {person.name}
           </Text>

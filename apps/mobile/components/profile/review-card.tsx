@@ -16,7 +16,7 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={studentInitials} size={38} />
+        <Avatar initials={studentInitials} size={38} />
         <Column gap="xs" grow>
           <Stars count={stars} />
           <Text variant="caption" ink="quiet">

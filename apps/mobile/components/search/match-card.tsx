@@ -16,7 +16,7 @@ export function MatchCard({ match }: { match: Match }): ReactElement {
   return (
     <Card onPress={() => router.push(`/people/${match.id}`)}>
       <Row gap="md" style={styles.top}>
-        <Avatar name={match.initials} size={54} />
+        <Avatar initials={match.initials} size={54} />
         <View style={styles.words}>
           <Row gap="xs">
             <Text variant="name" numberOfLines={1} style={styles.name}>

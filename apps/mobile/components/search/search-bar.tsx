@@ -29,7 +29,7 @@ export function SearchBar({ label, text, onType, filterCount, onOpenFilters }: P
         onPress={() => router.navigate('/my-page')}
         style={styles.avatar}
       >
-        <Avatar name={initials} />
+        <Avatar initials={initials} />
       </Touch>
       <View style={[field.box, styles.box, focused && field.focused]}>
         <Icon name="search" size={18} />

@@ -13,7 +13,7 @@ export function affiliationOf({ employment, university, gradYear }: Person): str
 export function PersonLine({ person }: { person: Person | null }): ReactElement {
   return (
     <Row gap="md" style={styles.whole}>
-      <Avatar name={person?.initials ?? null} size={46} />
+      <Avatar initials={person?.initials ?? null} size={46} />
       <Column grow style={styles.words}>
         <Row gap="xs">
           <Text variant="name" numberOfLines={1} style={styles.line}>

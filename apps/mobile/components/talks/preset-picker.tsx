@@ -4,6 +4,7 @@ import {
   type Account,
   type ApiError,
   type Person,
+  type PersonDetail,
   type TalkRequest,
 } from '@alumni/contract';
 import { router } from 'expo-router';
@@ -15,6 +16,7 @@ import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { confirm, inform, showToast } from '@/lib/prompts';
+import { queryClient, routeKey } from '@/lib/query-cache';
 import { REQUEST_ROUTES } from '@/lib/talks/stale-routes';
 import { PersonLine } from './person-line';
 
@@ -31,10 +33,15 @@ async function agreesToPay({ points, isPremium }: Account): Promise<boolean> {
   return false;
 }
 
-function leaveAfter({ threadId, toId }: TalkRequest): void {
+function leaveAfter({ id, threadId, toId }: TalkRequest): void {
   askToNotify();
   if (threadId) return router.replace(`/threads/${threadId}`);
   showToast('Request sent.');
+  // On a slow connection the profile would offer to send it again until its fresh answer came.
+  queryClient.setQueryData<PersonDetail>(
+    routeKey('getPerson', { params: { id: toId } }),
+    (person) => person && { ...person, relation: { state: 'sent', requestId: id } },
+  );
   router.dismissTo(`/people/${toId}`);
 }
 

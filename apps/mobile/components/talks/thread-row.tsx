@@ -29,7 +29,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const when = formatRecent(thread.lastMessageAt);
   return (
     <Card onPress={() => router.push(`/threads/${id}`)} style={styles.row}>
-      <Avatar name={other?.initials ?? null} size={46} />
+      <Avatar initials={other?.initials ?? null} size={46} />
       <Column grow gap="xs">
         <Row>
           <Text variant="name" numberOfLines={1} style={styles.grow}>

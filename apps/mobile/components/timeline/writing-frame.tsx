@@ -25,7 +25,7 @@ function Byline({ writing }: Pick<Props, 'writing'>): ReactElement {
   const parts = (
     <>
       <View style={styles.ring}>
-        <Avatar name={name} size={38} />
+        <Avatar initials={initials} size={38} />
       </View>
       <Column grow style={styles.words}>
         <Row gap="xs">

@@ -8,13 +8,13 @@ import { Text } from './text';
 
 interface Props {
   /** Null for someone who has withdrawn. */
-  name: string | null;
+  initials: string | null;
   size?: number;
 }
 
-export function Avatar({ name, size = 40 }: Props): ReactElement {
+export function Avatar({ initials, size = 40 }: Props): ReactElement {
   const { ink, fill } = usePalette().tones.accent;
-  const letters = monogram(name ?? '');
+  const letters = monogram(initials ?? '');
   if (!letters) return <Emblem icon="person" tone="neutral" size={size} />;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: fill }]}>

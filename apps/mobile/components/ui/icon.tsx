@@ -1,10 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { FontDisplay, loadAsync } from 'expo-font';
 import type { ComponentProps, ReactElement } from 'react';
 import { usePalette } from '@/hooks/use-palette';
 import type { Ink } from './text';
 
-// Otherwise the first icon to be drawn stays blank on the web until the browser has measured the font.
-Ionicons.loadFont().catch(() => {});
+// Loading starts early, and on a slow connection a browser leaves the icons blank instead of drawing boxes.
+const FAMILY = Ionicons.getFontFamily();
+loadAsync(FAMILY, { uri: Ionicons.font[FAMILY], display: FontDisplay.BLOCK }).catch(() => {});
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 

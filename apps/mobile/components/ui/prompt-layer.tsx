@@ -8,6 +8,7 @@ import { hideToast, usePrompts } from '@/lib/prompts';
 import { Button } from './button';
 import { Card } from './card';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { Text } from './text';
 
 const TOAST_MS = { success: 3500, danger: 8000 };
@@ -82,6 +83,8 @@ function ToastBar(): ReactElement | null {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
+    // A failed write stays marked until it is retried or dismissed.
+    if (toast.action) return;
     const timer = setTimeout(hideToast, TOAST_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -108,6 +111,7 @@ function ToastBar(): ReactElement | null {
             }}
           />
         )}
+        {action && <IconButton variant="plain" icon="close" label="Dismiss" onPress={hideToast} />}
       </View>
     </View>
   );
