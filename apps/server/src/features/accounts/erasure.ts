@@ -3,6 +3,7 @@ import { and, eq, isNull, or } from 'drizzle-orm';
 import { isAnyOf } from '../../platform/database/queries';
 import type { FileStore } from '../../platform/file-store';
 import { announceChange, type Work } from '../../platform/work';
+import { eraseCorrections } from '../entry-sheets/erasure';
 import { refreshReputation } from '../profiles/reputation';
 import { talkRequests } from '../requests/tables';
 import { reviews } from '../reviews/tables';
@@ -54,6 +55,7 @@ export async function eraseAccount(work: Work, files: FileStore, userId: string)
     text: 'This visit is no longer available',
     visitId: null,
   });
+  await eraseCorrections(work, files, userId);
   await forgetPhrasesQuotedFrom(work, userId);
   await db.delete(users).where(eq(users.id, userId));
   await forgetAttempts(work, email);
