@@ -3,10 +3,8 @@ import {
   type Access,
   ApiError,
   errorBodySchema,
-  type Message,
   type Parsed,
   type Route,
-  type Routes,
   type RouteOutput,
   type ScreenedField,
   textFieldsOf,
@@ -52,11 +50,6 @@ type Answer<R> = R extends { response: 'file' } ? Download : RouteOutput<R>;
 export interface Api {
   /** For reads, and for writes that open their own transaction and file the call's `flags` in it. */
   handle<R extends Route>(route: R, handler: (reading: Reading, call: Call<R>) => Promise<Answer<R>>): void;
-  /** For the one route that joins the chat queue, which screens it as it does socket frames. */
-  handleScreeningItself(
-    route: Routes['sendMessage'],
-    handler: (reading: Reading, call: Call<Routes['sendMessage']>) => Promise<Message>,
-  ): void;
   /**
    * Runs the handler in a transaction. Flags are filed in the same one,
    * against the item that `flagged` names, or else against the caller's profile.
@@ -101,12 +94,8 @@ export function createApi(app: FastifyInstance, services: Services): Api {
   const countUpload = limitUploadsAtOnce();
   app.decorateRequest('caller', null);
 
-  function serve<R extends Route>(
-    route: R,
-    answer: (call: Call<R>) => Promise<Answer<R>>,
-    screens = true,
-  ): void {
-    const screened = screens ? screenedPartOf(route) : undefined;
+  function serve<R extends Route>(route: R, answer: (call: Call<R>) => Promise<Answer<R>>): void {
+    const screened = screenedPartOf(route);
     app.route({
       method: route.method,
       url: route.path,
@@ -135,8 +124,6 @@ export function createApi(app: FastifyInstance, services: Services): Api {
 
   return {
     handle: (route, handler) => serve(route, (call) => handler(reading(), call)),
-
-    handleScreeningItself: (route, handler) => serve(route, (call) => handler(reading(), call), false),
 
     write: (route, handler, flagged) =>
       serve(route, (call) =>

@@ -3,7 +3,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Caller } from '../features/accounts/sessions';
-import { sendMessage } from '../features/threads/sending';
+import { screen } from '../features/screening/screen';
+import { draftOf } from '../features/threads/sending';
 import { sendFrame } from '../platform/sockets';
 import type { Services } from '../services';
 import { admit } from './access';
@@ -34,7 +35,8 @@ async function answerFrame(
     const { data: frame, error } = clientFrameSchema.safeParse(given);
     if (error) throw ApiError.fromIssues(error.issues);
     if (frame.type === 'ping') return sendFrame(socket, { type: 'pong' });
-    await sendMessage(services, sendFrameSchema, { ...frame, senderId: userId });
+    const flags = await screen(services, userId, sendFrameSchema, frame);
+    await services.messageQueue.add({ draft: draftOf(frame.threadId, userId, frame), flags });
   } catch (failure) {
     const { body } = toApiError(failure, services.log);
     sendFrame(socket, {

@@ -28,7 +28,7 @@ export class Batcher<Input, Output> {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      // Lets the sockets be read first: the embedded database never yields to them by itself.
+      // Lets whatever else has already arrived join the batch.
       await new Promise(setImmediate);
       const batch = this.waiting.splice(0, this.maxBatch);
       const outcomes = await this.run(batch.map(({ input }) => input)).catch((error: Error) =>

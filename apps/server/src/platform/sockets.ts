@@ -13,15 +13,9 @@ export interface Connection {
   sessionEndsAt: Date;
 }
 
-interface UserSockets {
-  connections: Connection[];
-  minute: number;
-  framesThisMinute: number;
-}
-
-export function sendText(socket: WebSocket, text: string): void {
+function sendText(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else if (socket.readyState === socket.OPEN) socket.send(text);
+  else if (socket.readyState === socket.OPEN) socket.send(text, { binary: false });
 }
 
 export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
@@ -30,25 +24,26 @@ export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
 
 /** The sockets open on this process, by user. */
 export class Sockets {
-  private readonly users = new Map<string, UserSockets>();
+  private readonly users = new Map<string, Connection[]>();
   private readonly awaitingPong = new WeakSet<WebSocket>();
+  /** Apart from the sockets, so that reconnecting does not reset a user's count. */
+  private frames = { minute: 0, byUser: new Map<string, number>() };
 
   constructor(private readonly framesPerMinute: number) {}
 
   add(connection: Connection): void {
     const { socket, userId } = connection;
-    const user = this.users.get(userId) ?? { connections: [], minute: 0, framesThisMinute: 0 };
-    this.users.set(userId, user);
-    user.connections.push(connection);
-    if (user.connections.length > LIMITS.socketsPerUser) {
-      user.connections
+    const connections = [...(this.users.get(userId) ?? []), connection];
+    this.users.set(userId, connections);
+    if (connections.length > LIMITS.socketsPerUser)
+      connections
         .shift()
         ?.socket.close(CLOSE_CODES.replaced, `At most ${LIMITS.socketsPerUser} sockets for each user`);
-    }
     socket.on('pong', () => this.awaitingPong.delete(socket));
     socket.once('close', () => {
-      user.connections = user.connections.filter((open) => open !== connection);
-      if (user.connections.length === 0 && this.users.get(userId) === user) this.users.delete(userId);
+      const others = this.of([userId]).filter((open) => open !== connection);
+      if (others.length > 0) this.users.set(userId, others);
+      else this.users.delete(userId);
     });
   }
 
@@ -58,17 +53,16 @@ export class Sockets {
 
   /** Counts a frame from this user, and says whether it is within their rate. */
   admitFrame(userId: string, now: Date): boolean {
-    const user = this.users.get(userId);
-    if (!user) return false;
     const minute = Math.floor(now.getTime() / MINUTE);
-    user.framesThisMinute = user.minute === minute ? user.framesThisMinute + 1 : 1;
-    user.minute = minute;
-    return user.framesThisMinute <= this.framesPerMinute;
+    if (this.frames.minute !== minute) this.frames = { minute, byUser: new Map() };
+    const count = (this.frames.byUser.get(userId) ?? 0) + 1;
+    this.frames.byUser.set(userId, count);
+    return count <= this.framesPerMinute;
   }
 
   apply(event: BusEvent): void {
     if (event.kind === 'frame') {
-      const text = JSON.stringify(event.frame);
+      const text = Buffer.from(JSON.stringify(event.frame));
       for (const { socket } of this.of(event.to)) sendText(socket, text);
     } else if (event.kind === 'disconnect') {
       for (const { socket, sessionId } of this.of([event.userId])) {
@@ -95,8 +89,9 @@ export class Sockets {
   }
 
   private of(to: readonly string[] | 'everyone'): Connection[] {
-    return (to === 'everyone' ? [...this.users.keys()] : to).flatMap(
-      (id) => this.users.get(id)?.connections ?? [],
-    );
+    const connections: Connection[] = [];
+    for (const id of to === 'everyone' ? this.users.keys() : to)
+      connections.push(...(this.users.get(id) ?? []));
+    return connections;
   }
 }

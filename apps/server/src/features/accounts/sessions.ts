@@ -1,6 +1,7 @@
 import { CLOSE_CODES, LIMITS, type Suspension } from '@alumni/contract';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { DAY, shifted } from '../../platform/clock';
+import { builtOnce } from '../../platform/database/prepared';
 import { digest, newToken } from '../../platform/secrets';
 import type { Reading, Work } from '../../platform/work';
 import { type ProfileRow, profiles } from '../profiles/tables';
@@ -21,8 +22,9 @@ export interface Member extends Caller {
   profile: ProfileRow;
 }
 
-export async function findCaller({ db, now }: Reading, token: string): Promise<Caller | undefined> {
-  const [row] = await db
+const callerByToken = builtOnce((db) => {
+  const now = sql.placeholder('now');
+  return db
     .select({
       sessionId: sessions.id,
       sessionEndsAt: sessions.endsAt,
@@ -34,7 +36,13 @@ export async function findCaller({ db, now }: Reading, token: string): Promise<C
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.userId, users.id))
     .leftJoin(suspensions, and(eq(suspensions.userId, users.id), gt(suspensions.until, now)))
-    .where(and(eq(sessions.tokenDigest, digest(token)), gt(sessions.endsAt, now)));
+    .where(and(eq(sessions.tokenDigest, sql.placeholder('tokenDigest')), gt(sessions.endsAt, now)))
+    .prepare('caller_by_token');
+});
+
+/** Never cached, so that a sign-out or suspension on any process holds from the very next call. */
+export async function findCaller({ db, now }: Reading, token: string): Promise<Caller | undefined> {
+  const [row] = await callerByToken(db).execute({ tokenDigest: digest(token), now });
   if (!row) return undefined;
   const suspension = row.suspension && {
     reason: row.suspension.reason,

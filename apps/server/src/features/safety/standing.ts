@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { yellowCards } from './tables';
 
 /** A user's id, or a column or expression that holds one. */
@@ -15,12 +15,12 @@ export function blockedBetween(one: UserRef, other: UserRef): SQL<boolean> {
   return sql<boolean>`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`;
 }
 
-export function isSuspended(user: UserRef, now: Date): SQL<boolean> {
+export function isSuspended(user: UserRef, now: Date | Placeholder): SQL<boolean> {
   return exists(sql`select from suspensions s where s.user_id = ${user} and s.until > ${now}`);
 }
 
 /** A student or an approved worker, and not suspended. */
-export function inGoodStanding(user: UserRef, now: Date): SQL<boolean> {
+export function inGoodStanding(user: UserRef, now: Date | Placeholder): SQL<boolean> {
   const participates = exists(
     sql`select from profiles p where p.user_id = ${user} and (p.role = 'student' or p.verify_status = 'approved')`,
   );

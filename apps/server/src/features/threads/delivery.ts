@@ -1,10 +1,11 @@
 import { ApiError, type Message } from '@alumni/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { builtOnce, isAnyOfPlaceholder, prepared } from '../../platform/database/prepared';
 import { isAnyOf, only, recordset } from '../../platform/database/queries';
 import type { Work } from '../../platform/work';
 import { type FileRow, files } from '../attachments/tables';
 import { fileFlags } from '../safety/cases';
-import { standingColumns, writingBar } from './membership';
+import { type Standing, standingColumns, writingBar } from './membership';
 import { messages, threads } from './tables';
 import { viewMessages } from './view';
 import { appendMessages, type Draft, lockThreads } from './writing';
@@ -13,13 +14,25 @@ export type UserDraft = Draft & { senderId: string };
 
 export interface Delivery {
   message: Message;
-  /** False if its client id had been sent before, and this is that first message. */
-  isNew: boolean;
+  /** The thread's clock before this delivery. Null if the client id had been sent before, and this is that message. */
+  follows: Date | null;
 }
 
 type SendKey = Pick<Draft, 'threadId' | 'senderId' | 'clientId'>;
 
 const keyOf = ({ threadId, senderId, clientId }: SendKey): string => `${threadId} ${senderId} ${clientId}`;
+
+// Unnamed, so planned each time: a plan kept from when there were few messages would read them all.
+const sentByKeys = builtOnce((db) =>
+  db
+    .select({ message: messages })
+    .from(messages)
+    .innerJoin(
+      sql`json_to_recordset(${sql.placeholder('keys')}::text::json) as k(thread uuid, sender uuid, client text)`,
+      sql`(${messages.senderId}, ${messages.threadId}, ${messages.clientId}) = (k.sender, k.thread, k.client)`,
+    )
+    .prepare(''),
+);
 
 /** The messages that these client ids have already made. */
 export async function findSent({ db }: Work, drafts: SendKey[]): Promise<Message[]> {
@@ -27,76 +40,81 @@ export async function findSent({ db }: Work, drafts: SendKey[]): Promise<Message
     .filter(({ clientId }) => clientId)
     .map(({ threadId, senderId, clientId }) => ({ thread: threadId, sender: senderId, client: clientId }));
   if (keys.length === 0) return [];
-  const rows = await db
-    .select({ message: messages })
-    .from(messages)
-    .innerJoin(
-      sql`${recordset(keys)} as k(thread uuid, sender uuid, client text)`,
-      sql`(${messages.senderId}, ${messages.threadId}, ${messages.clientId}) = (k.sender, k.thread, k.client)`,
-    );
+  const rows = await sentByKeys(db).execute({ keys: JSON.stringify(keys) });
   return viewMessages(
     db,
     rows.map(({ message }) => message),
   );
 }
 
-/** Uploads that no message carries yet, by "file owner thread". */
-async function findUnsentUploads({ db }: Work, drafts: Draft[]): Promise<Map<string, FileRow>> {
+/** The uploads that these drafts name, of those that no message carries yet. */
+async function findUnsentUploads({ db }: Work, drafts: Draft[]): Promise<FileRow[]> {
   const ids = drafts.flatMap(({ attachmentId }) => attachmentId ?? []);
-  if (ids.length === 0) return new Map();
+  if (ids.length === 0) return [];
   const rows = await db
     .select({ file: files })
     .from(files)
     .leftJoin(messages, eq(messages.attachmentId, files.id))
     .where(and(isAnyOf(files.id, ids), isNull(messages.id)));
-  return new Map(rows.map(({ file }) => [`${file.id} ${file.ownerId} ${file.threadId}`, file]));
+  return rows.map(({ file }) => file);
 }
+
+const standingOfThreads = prepared<{ ids: string[]; now: Date }, Standing & { id: string }>(sql`
+  select id, ${sql.join(
+    Object.entries(standingColumns(sql.placeholder('now'))).map(
+      ([name, column]) => sql`${column} as ${sql.identifier(name)}`,
+    ),
+    sql`, `,
+  )}
+  from ${threads} where ${isAnyOfPlaceholder(threads.id, 'ids')}`);
 
 /** Applies every rule of sending, and writes the drafts that keep them. Answers each draft, in order. */
 export async function deliver(work: Work, drafts: UserDraft[]): Promise<(Delivery | ApiError)[]> {
-  const inBatch = isAnyOf(threads.id, [...new Set(drafts.map(({ threadId }) => threadId))]);
-  const locked = await lockThreads(work, inBatch);
-  // Read after the lock, in a statement of its own, to see a block that committed while we waited.
-  const standings = await work.db
-    .select({ id: threads.id, ...standingColumns(work.now) })
-    .from(threads)
-    .where(inBatch);
+  const ids = [...new Set(drafts.map(({ threadId }) => threadId))];
+  // Sent together and run in this order, so that the reads see whatever committed while the lock waited.
+  const [locked, standings, sent, uploads] = await Promise.all([
+    lockThreads(work, ids),
+    standingOfThreads(work.db, { ids, now: work.now }),
+    findSent(work, drafts),
+    findUnsentUploads(work, drafts),
+  ]);
   const standingOf = new Map(standings.map((standing) => [standing.id, standing]));
-  const sentBefore = new Map((await findSent(work, drafts)).map((message) => [keyOf(message), message]));
-  const uploads = await findUnsentUploads(work, drafts);
-
-  const fileOf = new Map([...uploads.values()].map((file) => [file.id, file]));
+  const sentBefore = new Map(sent.map((message) => [keyOf(message), message]));
 
   const accepted: UserDraft[] = [];
   const placeOf = new Map<string, number>();
-  const plans = drafts.map((draft): Delivery | ApiError | { place: number; isNew: boolean } => {
-    const earlier = sentBefore.get(keyOf(draft));
-    if (earlier) return { message: earlier, isNew: false };
-    const twin = placeOf.get(keyOf(draft));
-    if (twin !== undefined) return { place: twin, isNew: false };
+  const placeOfUpload = new Map<FileRow, number>();
+  const plans = drafts.map((draft): Delivery | ApiError | { place: number; follows: Date | null } => {
+    const { threadId, senderId, attachmentId } = draft;
+    const key = keyOf(draft);
+    const earlier = sentBefore.get(key);
+    if (earlier) return { message: earlier, follows: null };
+    const twin = placeOf.get(key);
+    if (twin !== undefined) return { place: twin, follows: null };
 
-    const [thread, standing] = [locked.get(draft.threadId), standingOf.get(draft.threadId)];
-    const bar = thread && standing ? writingBar(thread, standing, draft.senderId) : new ApiError('not_found');
+    const [thread, standing] = [locked.get(threadId), standingOf.get(threadId)];
+    if (!thread || !standing) return new ApiError('not_found');
+    const bar = writingBar(thread, standing, senderId);
     if (bar) return bar;
-    if (draft.attachmentId && !uploads.delete(`${draft.attachmentId} ${draft.senderId} ${draft.threadId}`)) {
-      return ApiError.atField(
-        'invalid_input',
-        'attachmentUrl',
-        'This file can no longer be sent. Attach it again.',
-      );
+    if (attachmentId) {
+      const upload = uploads.find(({ id }) => id === attachmentId);
+      if (upload?.ownerId !== senderId || upload.threadId !== threadId || placeOfUpload.has(upload))
+        return ApiError.atField(
+          'invalid_input',
+          'attachmentUrl',
+          'This file can no longer be sent. Attach it again.',
+        );
+      placeOfUpload.set(upload, accepted.length);
     }
-    if (draft.clientId) placeOf.set(keyOf(draft), accepted.length);
-    return { place: accepted.push(draft) - 1, isNew: true };
+    if (draft.clientId) placeOf.set(key, accepted.length);
+    return { place: accepted.push(draft) - 1, follows: thread.clock };
   });
 
   const written = await appendMessages(work, locked, accepted);
-  for (const [place, { attachmentId, senderId }] of accepted.entries()) {
-    const flags = attachmentId ? fileOf.get(attachmentId)?.nameFlags : undefined;
-    if (flags)
-      await fileFlags(work, { type: 'message', id: (written[place] as Message).id }, senderId, flags);
-  }
+  for (const [{ ownerId, nameFlags }, place] of placeOfUpload)
+    await fileFlags(work, { type: 'message', id: (written[place] as Message).id }, ownerId, nameFlags);
   return plans.map((plan) =>
-    'place' in plan ? { message: written[plan.place] as Message, isNew: plan.isNew } : plan,
+    'place' in plan ? { message: written[plan.place] as Message, follows: plan.follows } : plan,
   );
 }
 

@@ -1,4 +1,4 @@
-import { messageInput, routes } from '@alumni/contract';
+import { routes } from '@alumni/contract';
 import { and, eq } from 'drizzle-orm';
 import type { Feature } from '../../feature';
 import { DONE } from '../../http/api';
@@ -9,7 +9,7 @@ import { cancelVisitShownBy } from '../visits/cancellation';
 import { visits } from '../visits/tables';
 import { hasMember } from './membership';
 import { loadMessages, loadThreads, markRead } from './reading';
-import { sendMessage } from './sending';
+import { draftOf } from './sending';
 import { messages, threads } from './tables';
 import { changeMessages } from './writing';
 
@@ -34,8 +34,8 @@ export const chat: Feature = {
       loadMessages(reading, params.id, caller.id, query),
     );
 
-    api.handleScreeningItself(routes.sendMessage, (_, { caller, params, body }) =>
-      sendMessage(services, messageInput, { ...body, threadId: params.id, senderId: caller.id }),
+    api.handle(routes.sendMessage, (_, { caller, params, body, flags }) =>
+      services.messageQueue.add({ draft: draftOf(params.id, caller.id, body), flags }),
     );
 
     api.write(routes.markRead, async (work, { caller, params, body }) => {

@@ -1,5 +1,5 @@
 import { ApiError, type Thread } from '@alumni/contract';
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type Placeholder, type SQL } from 'drizzle-orm';
 import { found } from '../../platform/database/queries';
 import { announceChange, type Reading, type Work } from '../../platform/work';
 import { hasBlocked, inGoodStanding } from '../safety/standing';
@@ -15,7 +15,7 @@ export interface Standing {
   secondBlocks: boolean;
 }
 
-export function standingColumns(now: Date): Record<keyof Standing, SQL<boolean>> {
+export function standingColumns(now: Date | Placeholder): Record<keyof Standing, SQL<boolean>> {
   return {
     firstIsWell: inGoodStanding(threads.firstId, now),
     secondIsWell: inGoodStanding(threads.secondId, now),

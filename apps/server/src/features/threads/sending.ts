@@ -1,24 +1,23 @@
 import { ApiError, type Message, type MessageInput, type ScreenedField } from '@alumni/contract';
 
-import type { z } from 'zod';
 import { Batcher } from '../../platform/batcher';
 import type { Transact } from '../../platform/work';
-import type { Services } from '../../services';
 import { fileIdOf } from '../attachments/storage';
 import { fileFlags } from '../safety/cases';
-import { screen } from '../screening/screen';
 import type { WordListCache } from '../screening/word-list';
 import { deliver, type UserDraft } from './delivery';
-import { flagSplitTexts } from './split-text';
+import { type Fresh, SplitTexts } from './split-text';
 
 const MAX_BATCH = 256;
+// While one lane waits for the database, another has the processor. A thread keeps to one, so its order holds.
+const LANES = 2;
 
 interface Send {
   draft: UserDraft;
   flags: ScreenedField[];
 }
 
-export type MessageQueue = Batcher<Send, Message>;
+export type MessageQueue = Pick<Batcher<Send, Message>, 'add' | 'settled'>;
 
 export function draftOf(
   threadId: string,
@@ -37,37 +36,37 @@ export function draftOf(
 
 /** Messages that wait together commit together, which costs one sync of the disk for all of them. */
 export function createMessageQueue(transact: Transact, wordList: WordListCache): MessageQueue {
-  return new Batcher<Send, Message>(MAX_BATCH, async (sends) => {
+  const splitTexts = new SplitTexts();
+
+  async function commit(sends: Send[]): Promise<(Message | ApiError)[]> {
     const { checker } = await wordList.current();
     return transact(async (work) => {
       const outcomes = await deliver(
         work,
         sends.map(({ draft }) => draft),
       );
-      const fresh: Message[] = [];
+      const fresh: Fresh[] = [];
       for (const [index, { draft, flags }] of sends.entries()) {
         const outcome = outcomes[index];
         if (!outcome || outcome instanceof ApiError) continue;
-        const { message, isNew } = outcome;
-        if (isNew) {
-          fresh.push(message);
-          await fileFlags(work, { type: 'message', id: message.id }, draft.senderId, flags);
+        const { message, follows } = outcome;
+        if (follows) {
+          fresh.push({ message, follows });
+          if (flags.length > 0)
+            await fileFlags(work, { type: 'message', id: message.id }, draft.senderId, flags);
         } else {
           // The sender missed the acknowledgement, and only they need it again.
           work.announce({ kind: 'frame', to: [draft.senderId], frame: { type: 'message', message } });
         }
       }
-      await flagSplitTexts(work, checker, fresh);
+      await splitTexts.flag(work, checker, fresh);
       return outcomes.map((outcome) => (outcome instanceof ApiError ? outcome : outcome.message));
     });
-  });
-}
+  }
 
-export async function sendMessage(
-  services: Services,
-  schema: z.ZodType,
-  send: MessageInput & { threadId: string; senderId: string },
-): Promise<Message> {
-  const flags = await screen(services, send.senderId, schema, send);
-  return services.messageQueue.add({ draft: draftOf(send.threadId, send.senderId, send), flags });
+  const lanes = Array.from({ length: LANES }, () => new Batcher(MAX_BATCH, commit));
+  return {
+    add: (send) => (lanes[parseInt(send.draft.threadId.slice(-2), 16) % LANES] as MessageQueue).add(send),
+    settled: async () => void (await Promise.all(lanes.map((lane) => lane.settled()))),
+  };
 }

@@ -2,44 +2,51 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@alumni/contract';
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { builtOnce, isAnyOfPlaceholder, prepared } from '../../platform/database/prepared';
 import { isAnyOf, only, recordset } from '../../platform/database/queries';
+import type { Db } from '../../platform/database/types';
 import type { Work } from '../../platform/work';
 import { inOrder, membersOf, threadBetween } from './membership';
 import { type MessageRow, messages, type ThreadRow, threads } from './tables';
 import { viewMessages } from './view';
 
+type LockedThread = Pick<ThreadRow, 'id' | 'firstId' | 'secondId' | 'clock'>;
+
 /** Threads by id, whose row locks this transaction holds. */
-export type LockedThreads = Map<string, ThreadRow>;
+export type LockedThreads = Map<string, LockedThread>;
 
 export type Draft = Pick<MessageRow, 'threadId' | 'senderId' | 'kind' | 'text'> &
   Partial<Pick<MessageRow, 'clientId' | 'attachmentId' | 'visitId' | 'entrySheetId'>>;
 
-export async function lockThreads({ db }: Work, which: SQL | undefined): Promise<LockedThreads> {
-  const rows = await db.select().from(threads).where(which).orderBy(threads.id).for('no key update');
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle's builder type can only be inferred.
+const locking = (db: Db, which: SQL | undefined) =>
+  db
+    .select({ id: threads.id, firstId: threads.firstId, secondId: threads.secondId, clock: threads.clock })
+    .from(threads)
+    .where(which)
+    .orderBy(threads.id)
+    .for('no key update');
+
+const lockingByIds = builtOnce((db) =>
+  locking(db, isAnyOfPlaceholder(threads.id, 'ids')).prepare('lock_threads'),
+);
+
+/** Locks the threads that a condition chooses, or those with these ids. */
+export async function lockThreads({ db }: Work, which: SQL | undefined | string[]): Promise<LockedThreads> {
+  const rows = await (Array.isArray(which) ? lockingByIds(db).execute({ ids: which }) : locking(db, which));
   return new Map(rows.map((thread) => [thread.id, thread]));
 }
 
-function lockedThread(locked: LockedThreads, threadId: string): ThreadRow {
+function lockedThread(locked: LockedThreads, threadId: string): LockedThread {
   const thread = locked.get(threadId);
   if (!thread) throw new Error('A thread must be locked before it is written to.');
   return thread;
 }
 
 /** The thread's next stamp: now, unless that would not be later than the last. */
-function tick(thread: ThreadRow, now: Date): Date {
+function tick(thread: LockedThread, now: Date): Date {
   thread.clock = new Date(Math.max(now.getTime(), thread.clock.getTime() + 1));
   return thread.clock;
-}
-
-function saveClocks(locked: LockedThreads): SQL {
-  const clocks = [...locked.values()].map(({ id, clock, lastMessageAt }) => ({
-    id,
-    clock,
-    last: lastMessageAt,
-  }));
-  return sql`update ${threads} set clock = c.clock, last_message_at = c.last
-    from ${recordset(clocks)} as c(id uuid, clock timestamptz, last timestamptz)
-    where ${threads.id} = c.id and ${isAnyOf(threads.id, [...locked.keys()])}`;
 }
 
 async function announce(work: Work, locked: LockedThreads, rows: MessageRow[]): Promise<Message[]> {
@@ -58,30 +65,39 @@ async function announce(work: Work, locked: LockedThreads, rows: MessageRow[]): 
   return viewed;
 }
 
+const insertMessages = prepared<{ rows: string; threadIds: string[] }>(sql`
+  with written as (
+    insert into ${messages} (id, thread_id, sender_id, client_id, kind, text, attachment_id, visit_id, entry_sheet_id, sent_at, changed_at)
+    select m.*, m."sentAt" from json_to_recordset(${sql.placeholder('rows')}::text::json) as m(
+      id uuid, "threadId" uuid, "senderId" uuid, "clientId" text, kind text, text text,
+      "attachmentId" uuid, "visitId" uuid, "entrySheetId" uuid, "sentAt" timestamptz)
+    returning thread_id, sent_at
+  )
+  update ${threads} set clock = latest.at, last_message_at = latest.at
+  from (select thread_id, max(sent_at) as at from written group by thread_id) latest
+  where ${threads.id} = latest.thread_id and ${isAnyOfPlaceholder(threads.id, 'threadIds')}`);
+
 /** The one way that messages are written. It applies no rule: what users send goes through `deliver`. */
 export async function appendMessages(work: Work, locked: LockedThreads, drafts: Draft[]): Promise<Message[]> {
   if (drafts.length === 0) return [];
   const rows = drafts.map((draft): MessageRow => {
-    const thread = lockedThread(locked, draft.threadId);
-    const sentAt = (thread.lastMessageAt = tick(thread, work.now));
+    const sentAt = tick(lockedThread(locked, draft.threadId), work.now);
     return {
-      clientId: null,
-      attachmentId: null,
-      visitId: null,
-      entrySheetId: null,
-      ...draft,
       id: randomUUID(),
+      threadId: draft.threadId,
+      senderId: draft.senderId,
+      clientId: draft.clientId ?? null,
+      kind: draft.kind,
+      text: draft.text,
+      attachmentId: draft.attachmentId ?? null,
+      visitId: draft.visitId ?? null,
+      entrySheetId: draft.entrySheetId ?? null,
       removed: false,
       sentAt,
       changedAt: sentAt,
     };
   });
-  await work.db.execute(sql`
-    with clocks as (${saveClocks(locked)})
-    insert into ${messages} (id, thread_id, sender_id, client_id, kind, text, attachment_id, visit_id, entry_sheet_id, sent_at, changed_at)
-    select m.*, m."sentAt" from ${recordset(rows)} as m(
-      id uuid, "threadId" uuid, "senderId" uuid, "clientId" text, kind text, text text,
-      "attachmentId" uuid, "visitId" uuid, "entrySheetId" uuid, "sentAt" timestamptz)`);
+  await insertMessages(work.db, { rows: JSON.stringify(rows), threadIds: [...locked.keys()] });
   return announce(work, locked, rows);
 }
 
@@ -92,7 +108,7 @@ export async function appendNotice(
   causedBy: string | null,
   text: string,
 ): Promise<void> {
-  const locked = await lockThreads(work, isAnyOf(threads.id, [threadId]));
+  const locked = await lockThreads(work, [threadId]);
   await appendMessages(work, locked, [{ threadId, senderId: causedBy, kind: 'notice', text }]);
 }
 
@@ -112,10 +128,7 @@ export async function changeMessages(
     .where(which)
     .orderBy(messages.sentAt);
   if (targets.length === 0) return;
-  const locked = await lockThreads(
-    work,
-    isAnyOf(threads.id, [...new Set(targets.map(({ threadId }) => threadId))]),
-  );
+  const locked = await lockThreads(work, [...new Set(targets.map(({ threadId }) => threadId))]);
   const stamps = targets.map(({ id, threadId }) => ({
     stamped: id,
     at: tick(lockedThread(locked, threadId), now),
@@ -126,7 +139,9 @@ export async function changeMessages(
     .from(sql`${recordset(stamps)} as s(stamped uuid, at timestamptz)`)
     .where(sql`${messages.id} = s.stamped`)
     .returning();
-  await db.execute(saveClocks(locked));
+  await db.execute(sql`update ${threads} set clock = c.clock
+    from ${recordset([...locked.values()])} as c(id uuid, clock timestamptz)
+    where ${threads.id} = c.id and ${isAnyOf(threads.id, [...locked.keys()])}`);
   await announce(work, locked, rows);
 }
 

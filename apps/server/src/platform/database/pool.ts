@@ -3,7 +3,7 @@ import pg from 'pg';
 import type { Db } from './types';
 
 export function openPool(settings: pg.PoolConfig): { db: Db; pool: pg.Pool } {
-  const pool = new pg.Pool(settings);
+  const pool = new pg.Pool({ ...settings, pipeline: true });
   // The query in flight fails by itself, and the pool drops the connection. An unheard error would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
