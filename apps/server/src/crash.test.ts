@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { renameSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { CLOSE_CODES, type Message } from '@alumni/contract';
 import fc from 'fast-check';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { formOf, PDF } from '../test/files';
-import { freshSettings, PATIENCE, ServerProcess, wholeThread } from '../test/process';
+import { admin, freshSettings, PATIENCE, ServerProcess, wholeThread } from '../test/process';
 import { connect } from '../test/socket';
 import { filesUnder, rowsAtRest } from '../test/stored';
 import { PASSWORD } from '../test/world';
+import { embeddedFolder } from './platform/database/embedded';
 import { uploadsIn } from './platform/file-store';
 
 const KILLS = 20;
@@ -76,6 +78,19 @@ test(
     }
     await expectNothingLost();
     expect(uploaded.length).toBeGreaterThan(0);
+  },
+);
+
+test.skipIf(process.env.TEST_DATABASE_URL)(
+  'it exits, rather than hangs, when the embedded database cannot write',
+  async () => {
+    // Each checkpoint writes here, and panics if it cannot, as it does on a full disk.
+    const needed = join(embeddedFolder(server.settings.DATA_DIR), 'pg_logical');
+    renameSync(needed, `${needed}.away`);
+    onTestFinished(() => renameSync(`${needed}.away`, needed));
+    expect((await admin(server.settings, 'maintain')).code).toBe(1);
+    expect(await server.exited).toBe(1);
+    expect(server.printed.stderr).toContain('The embedded database stopped');
   },
 );
 

@@ -56,8 +56,8 @@ export class ServerProcess {
   /** It changes at each start. */
   url = '';
   printed = { stdout: '', stderr: '' };
+  exited?: Promise<number | null>;
   private child?: ChildProcess;
-  private exited?: Promise<number | null>;
   private moderatorToken: string | null = null;
 
   constructor(readonly settings: Settings) {}

@@ -109,6 +109,7 @@ test('a backup of a running server lands where the command was typed, readable b
     stdout: expect.stringMatching(/Backed up \d+ records and \d uploads/),
   });
   expect(readdirSync(folder)).toEqual(['service.tar.gz']);
+  expect(filesUnder(settings.DATA_DIR).filter((path) => path.startsWith('copies'))).toEqual([]);
   if (!onWindows) expect(statSync(backup).mode & 0o777).toBe(0o600);
 });
 

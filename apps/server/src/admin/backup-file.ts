@@ -27,7 +27,7 @@ export async function saveBackup<Result>(
   const discard = (): void => rmSync(partial, { force: true });
   process.once('exit', discard);
 
-  // The embedded database answers nobody else until its records are written.
+  // Most of the bytes are pictures, which no effort would shrink.
   const gzip = createGzip({ level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 });
   try {
     if (statSync(file, { throwIfNoEntry: false })?.isFile() === false)

@@ -53,9 +53,12 @@ async function copyUploads(store: FileStore, uploads: FileKey[], output: Output)
   return missing;
 }
 
-/** Writes the records as they stood at one instant, then the uploads that they name. Returns a summary. */
-export async function writeBackup(db: Db, store: FileStore, output: Output): Promise<string> {
-  const { records, uploads, sequences } = await db.transaction(
+/**
+ * Writes the records as they stood at one instant, then the uploads that they name. Returns a summary.
+ * The records are read from `source`, which may be a copy of the database.
+ */
+export async function writeBackup(db: Db, store: FileStore, output: Output, source = db): Promise<string> {
+  const { records, uploads, sequences } = await source.transaction(
     async (snapshot) => {
       const migration = await lastMigration(snapshot);
       const madeAt = new Date().toISOString();

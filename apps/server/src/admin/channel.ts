@@ -15,8 +15,8 @@ type Reply = { progress: string } | { bytes: string } | { result: string } | { f
 
 const BYTES_PER_LINE = 96 * 1024;
 
-// A backup holds the database's only session while it waits, so a caller that stops reading is dropped.
-const STALL_MS = 10_000;
+// A backup keeps a copy of the database while it waits, so a caller that stops reading is dropped.
+const STALL_MS = 60_000;
 
 async function answer(services: Services, origin: string, secret: string, socket: Socket): Promise<void> {
   const reply = (line: Reply, done?: (error?: Error | null) => void): boolean =>
@@ -44,7 +44,10 @@ async function answer(services: Services, origin: string, secret: string, socket
   } catch (err) {
     if (!(err instanceof OperatorError)) services.log.error({ err }, 'An admin command failed');
     reply({
-      failure: err instanceof OperatorError ? err.message : "It failed. The server's log says where.",
+      failure:
+        err instanceof OperatorError
+          ? err.message
+          : "It failed. See that the disk has free space, and the server's log for the cause.",
     });
   }
   socket.end();

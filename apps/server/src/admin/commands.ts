@@ -10,8 +10,8 @@ import { runOrder, runRestore } from './run';
 
 /** `npm run` moves to the project's root, and leaves word of where the user was. */
 function whereTyped(file: string): string {
-  const { npm_lifecycle_event: script, INIT_CWD: typedIn = '' } = process.env;
-  return resolve(script === 'admin' ? typedIn : '', file);
+  const typedIn = process.env.npm_lifecycle_event === 'admin' ? process.env.INIT_CWD : undefined;
+  return resolve(typedIn ?? '', file);
 }
 
 function run(order: Order, write: Output['write'] = async () => undefined): Promise<string> {

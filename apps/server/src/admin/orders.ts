@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { issueResetCode } from '../features/accounts/password-reset';
 import { jobsOf } from '../jobs';
+import { withCopy } from '../platform/database/embedded';
 import { OperatorError } from '../platform/operator-error';
 import type { Progress } from '../platform/progress';
 import type { Services } from '../services';
@@ -14,6 +15,12 @@ export const orderSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('reset-password'), email: z.string() }),
 ]);
 export type Order = z.infer<typeof orderSchema>;
+
+/** For a server on the embedded database. Any other backup reads the database itself. */
+function backUp({ db, files, config }: Services, output: Output): Promise<string> {
+  output.progress('Taking a copy of the database');
+  return withCopy(db, config.dataDir, (copy) => writeBackup(db, files, output, copy));
+}
 
 async function maintain(services: Services, progress: Progress): Promise<string> {
   for (const job of [...jobsOf(services, 'minute'), ...jobsOf(services, 'night')]) {
@@ -35,7 +42,7 @@ async function resetPassword({ transact }: Services, email: string, origin: stri
 export function carryOut(services: Services, origin: string, order: Order, output: Output): Promise<string> {
   switch (order.name) {
     case 'backup':
-      return writeBackup(services.db, services.files, output);
+      return backUp(services, output);
     case 'maintain':
       return maintain(services, output.progress);
     case 'reset-password':

@@ -12,7 +12,10 @@ export async function vacuumWhatChanged(db: Db): Promise<void> {
     select relid::regclass::text as name
     from pg_stat_all_tables join pg_class on oid = relid
     where relkind = 'r' and greatest(n_dead_tup, n_ins_since_vacuum) > 50 + 0.1 * reltuples`);
-  for (const { name } of rows) await db.execute(sql`vacuum (analyze) ${sql.raw(name)}`);
+  for (const { name } of rows) {
+    await db.execute(sql`vacuum ${sql.raw(name)}`);
+    await db.execute(sql`analyze ${sql.raw(name)}`);
+  }
   await db.execute(sql`checkpoint`);
 }
 
