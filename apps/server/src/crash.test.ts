@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { renameSync } from 'node:fs';
+import { mkdirSync, rmdirSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { CLOSE_CODES, type Message } from '@alumni/contract';
@@ -84,10 +84,14 @@ test(
 test.skipIf(process.env.TEST_DATABASE_URL)(
   'it exits, rather than hangs, when the embedded database cannot write',
   async () => {
-    // Each checkpoint writes here, and panics if it cannot, as it does on a full disk.
-    const needed = join(embeddedFolder(server.settings.DATA_DIR), 'pg_logical');
-    renameSync(needed, `${needed}.away`);
-    onTestFinished(() => renameSync(`${needed}.away`, needed));
+    // Each checkpoint writes a file of this name, and panics if it cannot, as it does on a full disk.
+    const obstacle = join(
+      embeddedFolder(server.settings.DATA_DIR),
+      'pg_logical',
+      'replorigin_checkpoint.tmp',
+    );
+    await vi.waitFor(() => mkdirSync(obstacle));
+    onTestFinished(() => rmdirSync(obstacle));
     expect((await admin(server.settings, 'maintain')).code).toBe(1);
     expect(await server.exited).toBe(1);
     expect(server.printed.stderr).toContain('The embedded database stopped');

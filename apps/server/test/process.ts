@@ -38,8 +38,9 @@ async function buildOnce() {
 
 async function launch(settings: Settings, [program, ...given]: string[]) {
   await (built ??= buildOnce());
-  const { PATH, HOME, SystemRoot } = process.env;
-  const env = { PATH, HOME, SystemRoot, PORT: '0', RATE_LIMIT: '1000000', ...settings };
+  // The settings of whoever runs the tests must not reach the server.
+  const system = Object.entries(process.env).filter(([name]) => /^(PATH|HOME|SystemRoot)$/i.test(name));
+  const env = { ...Object.fromEntries(system), PORT: '0', RATE_LIMIT: '1000000', ...settings };
   const child = spawn(program, given, { cwd: ROOT, env, stdio: ['ignore', 'pipe', 'pipe'] });
   const printed = { stdout: '', stderr: '' };
   for (const stream of ['stdout', 'stderr'] as const)
