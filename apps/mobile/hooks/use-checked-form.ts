@@ -21,8 +21,6 @@ interface Options<Typed extends FieldValues, Valid extends FieldValues, Result> 
   defaults: DefaultValues<Typed>;
   /** May throw an `ApiError`, whose field errors land beside their fields. */
   send: (values: Valid) => Promise<Result>;
-  /** A rule beyond the schema, applied before the text is screened. */
-  check?: (values: Valid) => ApiError | null;
   /** A last question before sending. Resolving to false leaves the form as it is. */
   proceed?: (values: Valid) => Promise<boolean>;
   /** May navigate away without being asked about unsaved text. */
@@ -51,7 +49,7 @@ export interface CheckedForm<
 export function useCheckedForm<Typed extends FieldValues, Valid extends FieldValues, Result>(
   options: Options<Typed, Valid, Result>,
 ): CheckedForm<Typed, Valid> {
-  const { schema, defaults, send, check, proceed, onDone, clearOnDone, unsaved } = options;
+  const { schema, defaults, send, proceed, onDone, clearOnDone, unsaved } = options;
   const form = useForm<Typed, unknown, Valid>({ resolver: zodResolver(schema), defaultValues: defaults });
   const { isDirty, isSubmitting } = form.formState;
   const { leave, leaveSaved } = useLeaveGuard(unsaved?.(isDirty) ?? isDirty);
@@ -69,7 +67,7 @@ export function useCheckedForm<Typed extends FieldValues, Valid extends FieldVal
 
   async function sendValid(values: Valid): Promise<void> {
     try {
-      const fault = check?.(values) ?? refuseText(schema, values);
+      const fault = refuseText(schema, values);
       if (fault) return show(fault);
       if (proceed && !(await proceed(values))) return;
       const result = await send(values);

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { confirm } from '@/lib/prompts';
 
-export interface LeaveGuard {
+interface LeaveGuard {
   /** Runs the action, after asking if that would lose something. For closing a sheet. */
   leave: (action: () => void) => void;
   /** Runs the action without asking, since what was typed has just been saved. */

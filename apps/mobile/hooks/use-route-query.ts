@@ -1,5 +1,5 @@
 import type { ApiError, Page, RouteInput, RouteName, RouteOutput, Routes } from '@alumni/contract';
-import { useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { isGone, queryClient, routeKey } from '@/lib/query-cache';
@@ -31,10 +31,9 @@ export interface RouteQuery<Data> extends Loadable {
   data: Data | undefined;
 }
 
-export interface PagedRoute<Each> extends Loadable {
+interface PagedRoute<Each> extends Loadable {
   items: Each[] | undefined;
   loadMore: () => void;
-  hasMore: boolean;
   isLoadingMore: boolean;
 }
 
@@ -63,6 +62,18 @@ export function useRouteQuery<Name extends RouteName>(
   });
   useRefetchOnReturn(queryKey);
   return { data: isGone(error) ? undefined : (data as Output<Name> | undefined), error, refetch };
+}
+
+/** Stands a list's copy in for an item until its own answer arrives, so that its page opens at once, and offline. */
+export function orListed<Name extends PagedName>(
+  query: RouteQuery<Item<Name>>,
+  list: Name,
+  id: string,
+): RouteQuery<Item<Name>> {
+  if (query.data || isGone(query.error)) return query;
+  const pages = queryClient.getQueryData<InfiniteData<Page<{ id: string }>>>(routeKey(list))?.pages;
+  const listed = pages?.flatMap((page) => page.items).find((item) => item.id === id);
+  return { ...query, data: listed as Item<Name> | undefined };
 }
 
 /** A route that answers in pages, as one growing list for `PagedList`. */
@@ -103,7 +114,6 @@ export function usePagedRoute<Name extends PagedName>(
       if (list.hasNextPage && !list.isFetchingNextPage && !list.isFetchNextPageError)
         void list.fetchNextPage();
     },
-    hasMore: list.hasNextPage,
     isLoadingMore: list.isFetchingNextPage && !list.isPaused,
   };
 }

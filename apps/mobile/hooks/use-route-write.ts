@@ -2,7 +2,7 @@ import { routes, type ApiError, type Route, type RouteName } from '@alumni/contr
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useOnline } from '@/lib/connection';
-import { showToast } from '@/lib/prompts';
+import { confirm, showToast, type Question } from '@/lib/prompts';
 import { refresh } from '@/lib/query-cache';
 import { newClientId } from '@/utils/client-id';
 import { asApiError } from '@/utils/failure';
@@ -14,15 +14,23 @@ interface Options<Name extends RouteName> {
   onDone?: (output: Output<Name>, input: Input<Name>) => unknown;
 }
 
+/** The props of a button that makes a write. */
+export interface Press {
+  onPress: () => void;
+  busy: boolean;
+  disabled: boolean;
+}
+
 export interface RouteWrite<Name extends RouteName> {
   /** Rejects with an `ApiError`, for a form or a caller that shows the failure itself. */
   send: (input: Input<Name>) => Promise<Output<Name>>;
   /** Never rejects: a failure shows as a toast, with Retry where that could help. */
   run: (input: Input<Name>) => Promise<Output<Name> | undefined>;
+  /** For a button that runs the write, once the user has agreed to the question if there is one. */
+  press: (input: Input<Name>, question?: Question) => Press;
   busy: boolean;
   /** Busy or offline. */
   disabled: boolean;
-  error: ApiError | null;
 }
 
 function takesClientId(route: Route): boolean {
@@ -36,7 +44,6 @@ export function useRouteWrite<Name extends RouteName>(
 ): RouteWrite<Name> {
   const online = useOnline();
   const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<ApiError | null>(null);
   const clientIds = useRef(new Map<string, string>());
 
   function withClientId(input: Input<Name>, key: string): Input<Name> {
@@ -50,16 +57,13 @@ export function useRouteWrite<Name extends RouteName>(
   async function send(input: Input<Name>): Promise<Output<Name>> {
     const key = JSON.stringify({ ...input, form: undefined });
     setBusy(true);
-    setError(null);
     try {
       const output = await callRoute(name, withClientId(input, key));
       clientIds.current.delete(key);
       await options.onDone?.(output, input);
       return output;
     } catch (failure) {
-      const known = asApiError(failure);
-      setError(known);
-      throw known;
+      throw asApiError(failure);
     } finally {
       setBusy(false);
       // Also after a failure: the write may have landed, or been refused because the screen was out of date.
@@ -75,5 +79,14 @@ export function useRouteWrite<Name extends RouteName>(
     });
   }
 
-  return { send, run, busy, disabled: busy || !online, error };
+  const disabled = busy || !online;
+
+  function press(input: Input<Name>, question?: Question): Press {
+    async function onPress(): Promise<void> {
+      if (!question || (await confirm(question))) await run(input);
+    }
+    return { onPress, busy, disabled };
+  }
+
+  return { send, run, press, busy, disabled };
 }

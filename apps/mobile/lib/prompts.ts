@@ -10,7 +10,7 @@ export interface Question {
   danger?: boolean;
 }
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'success' | 'danger';
   action?: { label: string; onPress: () => void };

@@ -1,7 +1,7 @@
 import { INDUSTRY_NAMES, PREMIUM_FILTERS, tidy, type Role, type SearchQuery } from '@alumni/contract';
 
 export type Filters = Omit<SearchQuery, 'cursor' | 'limit' | 'role'>;
-export type FilterName = keyof Filters;
+type FilterName = keyof Filters;
 
 const LABELS: { [Name in FilterName]-?: (value: NonNullable<Filters[Name]>) => string } = {
   industry: (industry) => INDUSTRY_NAMES[industry],

@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
 import { useConnection } from '@/lib/connection';
 import { queryClient, refresh } from '@/lib/query-cache';
 import { onSessionEnd } from '@/lib/session';
-import { staleRoutes } from '@/lib/talks/stale-routes';
+import { staleRoutes } from '@/lib/stale-routes';
 import { TalkClient } from '@/lib/talks/talk-client';
 import { newClientId } from '@/utils/client-id';
 import { api } from './api';

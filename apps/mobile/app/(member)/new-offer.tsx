@@ -2,7 +2,7 @@ import { space } from '@alumni/palette';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { PersonLine } from '@/components/talks/person-line';
+import { PersonLine } from '@/components/profile/person-line';
 import { BackHeader, Card, Column, PagedList, Screen, TextField } from '@/components/ui';
 import { usePagedRoute } from '@/hooks/use-route-query';
 import { useSettled } from '@/hooks/use-settled';

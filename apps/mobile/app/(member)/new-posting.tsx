@@ -11,7 +11,7 @@ import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { showToast } from '@/lib/prompts';
 import { serverNow } from '@/lib/server-clock';
-import { OFFER_ROUTES } from '@/lib/talks/stale-routes';
+import { OFFER_ROUTES } from '@/lib/stale-routes';
 import { wallDate } from '@/utils/visit-times';
 
 export default function PostingComposer(): ReactElement {

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { Callout, Chip, FailureLine, IconButton, MenuSheet, Row, Text } from '@/components/ui';
+import { useFieldStyles } from '@/components/ui/field';
 import { useComposer } from '@/hooks/talks/use-composer';
 import { useTalkClient, useTalks } from '@/hooks/talks/use-talks';
 import { useUpload } from '@/hooks/talks/use-upload';
@@ -49,6 +50,7 @@ function OtherWindowNote(): ReactElement | null {
 
 export function Composer({ thread }: { thread: Thread }): ReactElement {
   const styles = useStyles();
+  const field = useFieldStyles();
   const { quiet } = usePalette();
   const online = useOnline();
   const composer = useComposer(thread.id);
@@ -97,7 +99,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
           onChangeText={(text) => edit({ text, refusal: text ? draft.refusal : null })}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, focused && styles.focused, !!draft.refusal && styles.refused, platform.style]}
+          style={[styles.input, focused && field.focused, !!draft.refusal && field.invalid, platform.style]}
         />
         <IconButton variant="filled" icon="arrow-up" label="Send" disabled={!sendable} onPress={send} />
       </Row>
@@ -135,6 +137,4 @@ const useStyles = paletteStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  refused: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

@@ -1,8 +1,8 @@
 import { WITHDRAWN_USER, type Message, type Person, type Thread } from '@alumni/contract';
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
+import { affiliationOf } from '@/components/profile/person-line';
 import { openReport } from '@/components/safety/report-sheet';
-import { affiliationOf } from '@/components/talks/person-line';
 import { Avatar, BackHeader, IconButton, MenuSheet, Screen, type MenuItem } from '@/components/ui';
 import { useTalks } from '@/hooks/talks/use-talks';
 import { useMarkRead } from '@/hooks/talks/use-thread';

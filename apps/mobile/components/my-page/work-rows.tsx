@@ -4,7 +4,6 @@ import { Badge, FactRow, LinkRow, RowGroup } from '@/components/ui';
 import { STANDINGS } from '@/constants/verification';
 import { useProfile } from '@/hooks/use-account';
 import { useRouteWrite } from '@/hooks/use-route-write';
-import { confirm } from '@/lib/prompts';
 import { updateAccount } from '@/lib/query-cache';
 
 /** A worker's verification and recruiter standing. */
@@ -13,14 +12,14 @@ export function WorkRows(): ReactElement {
   const request = useRouteWrite('askToBeRecruiter', { onDone: (profile) => updateAccount({ profile }) });
   const { badge, tone } = STANDINGS[verifyStatus];
 
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
+  const ask = request.press(
+    {},
+    {
       title: 'Ask to be a recruiter?',
       message: 'A moderator checks that you recruit for your company. Recruiters can post internships.',
       confirmLabel: 'Ask a moderator',
-    });
-    if (agreed) await request.run({});
-  }
+    },
+  );
 
   return (
     <RowGroup title="Work">
@@ -31,12 +30,7 @@ export function WorkRows(): ReactElement {
         onPress={() => router.push('/verification')}
       />
       {verifyStatus === 'approved' && !isRecruiter && !recruiterRequested && (
-        <LinkRow
-          icon="briefcase-outline"
-          label="Ask to be a recruiter"
-          disabled={request.disabled}
-          onPress={ask}
-        />
+        <LinkRow icon="briefcase-outline" label="Ask to be a recruiter" {...ask} />
       )}
       {(isRecruiter || recruiterRequested) && (
         <FactRow

@@ -5,8 +5,8 @@ import { Badge, Button, Row } from '@/components/ui';
 import { useOfferAnswers } from '@/hooks/offers/use-offer-answers';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteWrite } from '@/hooks/use-route-write';
-import { confirm, showToast } from '@/lib/prompts';
-import { OFFER_ROUTES } from '@/lib/talks/stale-routes';
+import { showToast } from '@/lib/prompts';
+import { OFFER_ROUTES } from '@/lib/stale-routes';
 import { formatDay, formatRecent } from '@/utils/dates';
 import { OfferFrame } from './offer-frame';
 
@@ -43,25 +43,17 @@ function ClosePosting({ id }: { id: string }): ReactElement {
     refresh: OFFER_ROUTES,
     onDone: () => showToast('Posting closed.'),
   });
-  async function ask(): Promise<void> {
-    const agreed = await confirm({
+  const press = close.press(
+    { params: { id } },
+    {
       title: 'Close this posting?',
       message: 'Students no longer see it, and it cannot be reopened. Your talks carry on.',
       confirmLabel: 'Close for good',
       danger: true,
-    });
-    if (agreed) await close.run({ params: { id } });
-  }
-  return (
-    <Button
-      compact
-      variant="outlined"
-      label="Close posting"
-      busy={close.busy}
-      disabled={close.disabled}
-      onPress={ask}
-    />
+    },
   );
+
+  return <Button compact variant="outlined" label="Close posting" {...press} />;
 }
 
 export function OfferCard({ offer }: { offer: Offer }): ReactElement {

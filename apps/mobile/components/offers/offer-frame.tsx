@@ -2,8 +2,8 @@ import { countCharacters, OFFER_KIND_NAMES, type Offer, type Person, type Postin
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PersonLine } from '@/components/profile/person-line';
 import { openReport } from '@/components/safety/report-sheet';
-import { PersonLine } from '@/components/talks/person-line';
 import { Badge, Button, Card, Column, IconButton, Row, Text, Touch } from '@/components/ui';
 
 const FOLDED_LINES = 4;

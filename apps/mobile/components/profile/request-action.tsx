@@ -1,10 +1,10 @@
 import type { PersonDetail } from '@alumni/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { promptForPremium } from '@/components/premium/premium-prompt';
 import { Button, Row, Text } from '@/components/ui';
 import { useRequestAnswers } from '@/hooks/talks/use-request-answers';
 import { useOnline } from '@/lib/connection';
+import { promptForPremium } from '@/lib/premium-prompt';
 import { formatDay } from '@/utils/dates';
 
 function Note({ children }: { children: string }): ReactElement {

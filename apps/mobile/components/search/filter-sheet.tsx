@@ -1,7 +1,6 @@
 import { ApiError, searchQuery, type Role } from '@alumni/contract';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { promptForPremium } from '@/components/premium/premium-prompt';
 import {
   Badge,
   Button,
@@ -17,6 +16,7 @@ import {
 } from '@/components/ui';
 import { INDUSTRY_OPTIONS } from '@/constants/industry-options';
 import { useAccount } from '@/hooks/use-account';
+import { promptForPremium } from '@/lib/premium-prompt';
 import type { Filters } from '@/lib/search-filters';
 
 interface Props {

@@ -9,16 +9,16 @@ import {
 } from '@alumni/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { promptForPremium } from '@/components/premium/premium-prompt';
+import { PersonLine } from '@/components/profile/person-line';
 import { Button, Card, Column, FailureLine, RadioCard, ScrollScreen, Text } from '@/components/ui';
 import { askToNotify } from '@/hooks/talks/use-alerts';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
+import { promptForPremium } from '@/lib/premium-prompt';
 import { confirm, inform, showToast } from '@/lib/prompts';
 import { queryClient, routeKey } from '@/lib/query-cache';
-import { REQUEST_ROUTES } from '@/lib/talks/stale-routes';
-import { PersonLine } from './person-line';
+import { REQUEST_ROUTES } from '@/lib/stale-routes';
 
 /** Asks whether to pay for a request beyond the day's free ones. With no points, it says when more come. */
 async function agreesToPay({ points, isPremium }: Account): Promise<boolean> {

@@ -1,13 +1,12 @@
 import { mayParticipate, type RequestState, type TalkRequest } from '@alumni/contract';
 import { radius, space, type Tone } from '@alumni/palette';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Badge, Button, Card, Icon, Row, Text, Touch } from '@/components/ui';
+import { PersonLink } from '@/components/profile/person-line';
+import { Badge, Button, Card, Row, Text } from '@/components/ui';
 import { useRequestAnswers } from '@/hooks/talks/use-request-answers';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { paletteStyles } from '@/hooks/use-palette';
 import { formatDay, formatRecent } from '@/utils/dates';
-import { PersonLine } from './person-line';
 
 const STATES: Record<RequestState, { label: string; tone: Tone }> = {
   pending: { label: 'Pending', tone: 'warning' },
@@ -41,14 +40,7 @@ export function RequestCard({ request }: { request: TalkRequest }): ReactElement
   const { other, state } = request;
   return (
     <Card>
-      <Touch
-        accessibilityHint="Opens their profile"
-        onPress={() => router.push(`/people/${other.id}`)}
-        style={styles.person}
-      >
-        <PersonLine person={other} />
-        <Icon name="chevron-forward" size={18} />
-      </Touch>
+      <PersonLink person={other} />
       <Text style={styles.opening}>{request.text}</Text>
       <Row wrap>
         <Badge {...STATES[state]} />
@@ -64,7 +56,6 @@ export function RequestCard({ request }: { request: TalkRequest }): ReactElement
 }
 
 const useStyles = paletteStyles((colors) => ({
-  person: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   opening: {
     padding: space.md,
     borderRadius: radius.group,

@@ -7,7 +7,7 @@ import { usePagedRoute, useRouteQuery } from '@/hooks/use-route-query';
 import { RequestCard } from './request-card';
 import { ThreadRow } from './thread-row';
 
-export type RequestBox = 'received' | 'sent';
+type RequestBox = 'received' | 'sent';
 
 const OPEN_SEARCH = { label: 'Open Search', onPress: () => router.navigate('/') };
 /** More than this would push the talks themselves out of sight. */

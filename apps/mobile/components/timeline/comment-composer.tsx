@@ -8,7 +8,7 @@ import { Column, FailureLine, FieldNote, IconButton, Row, TextField } from '@/co
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { showToast } from '@/lib/prompts';
-import { TIMELINE_ROUTES } from '@/lib/timeline-cache';
+import { TIMELINE_ROUTES } from '@/lib/stale-routes';
 
 export function CommentComposer({ post }: { post: Post }): ReactElement {
   const write = useRouteWrite('createComment', { refresh: TIMELINE_ROUTES });

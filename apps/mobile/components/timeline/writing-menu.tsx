@@ -6,7 +6,7 @@ import { useBlock } from '@/hooks/use-block';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { useOnline } from '@/lib/connection';
 import { confirm, showToast } from '@/lib/prompts';
-import { TIMELINE_ROUTES } from '@/lib/timeline-cache';
+import { TIMELINE_ROUTES } from '@/lib/stale-routes';
 
 export type OpenMenu = (writing: Post | PostComment) => void;
 

@@ -8,16 +8,14 @@ interface Props {
   children: ReactNode;
   /** Makes the whole card one button, so it must then hold no other. */
   onPress?: () => void;
-  /** Without one, a screen reader reads the card's text. */
-  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, label, style }: Props): ReactElement {
+export function Card({ children, onPress, style }: Props): ReactElement {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
-    <Touch aria-label={label} onPress={() => onPress()} style={[styles.card, style]}>
+    <Touch onPress={() => onPress()} style={[styles.card, style]}>
       {children}
     </Touch>
   );

@@ -58,18 +58,17 @@ export function Field({
 
 interface OpenerProps extends FieldProps {
   shown: string | undefined;
-  placeholder: string;
   icon: IconName;
   onPress: () => void;
 }
 
 /** Looks like an input, and opens a picker. */
-export function PickerOpener({ shown, placeholder, icon, onPress, ...field }: OpenerProps): ReactElement {
+export function PickerOpener({ shown, icon, onPress, ...field }: OpenerProps): ReactElement {
   const styles = useFieldStyles();
   return (
     <Field {...field}>
       <Touch
-        aria-label={`${field.label}: ${shown ?? placeholder}`}
+        aria-label={`${field.label}: ${shown ?? 'Choose'}`}
         onPress={() => {
           Keyboard.dismiss();
           onPress();
@@ -77,7 +76,7 @@ export function PickerOpener({ shown, placeholder, icon, onPress, ...field }: Op
         style={[styles.box, styles.opener, !!field.error && styles.invalid]}
       >
         <Text ink={shown ? 'text' : 'quiet'} style={[styles.grow, styles.value]}>
-          {shown ?? placeholder}
+          {shown ?? 'Choose'}
         </Text>
         <Icon name={icon} size={18} />
       </Touch>

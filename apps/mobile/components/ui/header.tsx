@@ -9,15 +9,13 @@ import { Text } from './text';
 interface Props {
   title: string;
   subtitle?: string;
-  /** Buttons at the right. */
-  actions?: ReactNode;
 }
 
-/** The large title of a tab. */
-export function TabHeader({ title, subtitle, actions }: Props): ReactElement {
+/** The large title of a tab, over the control that switches its views if it has one. */
+export function TabHeader({ title, subtitle, children }: Props & { children?: ReactNode }): ReactElement {
   return (
-    <View style={[styles.bar, styles.tall]}>
-      <View style={styles.words}>
+    <View style={styles.tab}>
+      <View>
         <Text variant="title">{title}</Text>
         {subtitle && (
           <Text variant="small" ink="quiet">
@@ -25,7 +23,7 @@ export function TabHeader({ title, subtitle, actions }: Props): ReactElement {
           </Text>
         )}
       </View>
-      {actions}
+      {children}
     </View>
   );
 }
@@ -35,6 +33,8 @@ interface BackProps extends Props {
   fallback?: Href;
   /** Stands between Back and the title, such as an avatar. */
   leading?: ReactNode;
+  /** Buttons at the right. */
+  actions?: ReactNode;
 }
 
 /** The bar of a screen that was pushed over the tabs. */
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },
-  tall: { paddingTop: space.gutter },
+  tab: { gap: space.gutter, padding: space.gutter, paddingBottom: space.sm },
   words: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { useOnline } from '@/lib/connection';
 import { FailureLine } from './callout';
 import { NotLoaded, Placeholder, type Pending, type PlaceholderProps } from './placeholder';
 
-export interface ListSource<T> extends Pending {
+interface ListSource<T> extends Pending {
   /** Undefined until the first page has arrived. */
   items: readonly T[] | undefined;
   loadMore?: () => void;

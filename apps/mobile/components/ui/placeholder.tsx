@@ -36,7 +36,7 @@ export function Placeholder({ icon, title, message, tone, action }: PlaceholderP
   );
 }
 
-export function Loading(): ReactElement {
+function Loading(): ReactElement {
   const colors = usePalette();
   return (
     <View style={styles.placeholder}>

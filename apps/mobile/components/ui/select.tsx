@@ -18,16 +18,16 @@ export function Select<T>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+
   ...field
-}: Props<T> & { placeholder?: string }): ReactElement {
+}: Props<T>): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
       <PickerOpener
         {...field}
         icon="chevron-down"
-        placeholder={placeholder}
+
         shown={options.find((option) => option.value === value)?.label}
         onPress={() => setOpen(true)}
       />
@@ -92,7 +92,7 @@ export function MultiSelect<T>({
       <PickerOpener
         {...field}
         icon="chevron-down"
-        placeholder="Choose"
+
         shown={chosen.map(({ label }) => label).join(', ') || undefined}
         onPress={() => setOpen(true)}
       />

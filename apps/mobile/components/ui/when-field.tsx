@@ -41,7 +41,7 @@ export function WhenField({ mode, value, onChange, earliest, ...field }: WhenFie
       <PickerOpener
         {...field}
         icon={icon}
-        placeholder="Choose"
+
         shown={value ? read(value).toFormat(shown) : undefined}
         onPress={open}
       />

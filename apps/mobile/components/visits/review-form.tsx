@@ -2,31 +2,14 @@ import { conductInput, LIMITS, reviewInput, type Visit } from '@alumni/contract'
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { FormField, FormSubmit, FormText } from '@/components/form';
-import { PersonLine } from '@/components/talks/person-line';
-import { Badge, Card, ChipChoice, ScrollScreen } from '@/components/ui';
-import { useThread } from '@/hooks/talks/use-thread';
+import { Card, ChipChoice, ScrollScreen } from '@/components/ui';
 import { useThreadWrite } from '@/hooks/talks/use-thread-write';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { showToast } from '@/lib/prompts';
 import { refresh } from '@/lib/query-cache';
+import { CONDUCT_QUESTION, DETAILS_FIELD, PrivateMark, REPORTED, VisitedWorker } from './feedback-parts';
 import { StarPicker } from './star-picker';
-
-const CONDUCT_QUESTION = {
-  label: 'Did the visit keep to the rules?',
-  hint: 'Career talk only, in a public place or online, over by 21:00, with no alcohol.',
-  options: [
-    { value: true, label: 'Yes' },
-    { value: false, label: 'No' },
-  ],
-};
-const DETAILS_FIELD = {
-  label: 'What happened (optional)',
-  hint: 'This goes to a moderator as a report. Your name is not passed on.',
-  multiline: true,
-  limit: LIMITS.reportReason,
-};
-const REPORTED = 'Thank you for telling us. A moderator will look into it.';
 
 const reviewWithConduct = reviewInput.extend({
   keptRules: conductInput.shape.keptRules.optional(),
@@ -36,20 +19,6 @@ const reviewWithConduct = reviewInput.extend({
 interface Props {
   header: ReactElement;
   visit: Visit;
-}
-
-function Worker({ visit }: { visit: Visit }): ReactElement | null {
-  const thread = useThread(visit.threadId).data;
-  if (!thread) return null;
-  return (
-    <Card>
-      <PersonLine person={thread.other} />
-    </Card>
-  );
-}
-
-function PrivateMark(): ReactElement {
-  return <Badge icon="lock-closed" tone="info" label="Private: only moderators see this" />;
 }
 
 export function ReviewForm({ header, visit }: Props): ReactElement {
@@ -76,7 +45,7 @@ export function ReviewForm({ header, visit }: Props): ReactElement {
   });
   return (
     <ScrollScreen header={header} footer={<FormSubmit form={form} label="Submit review" />}>
-      <Worker visit={visit} />
+      <VisitedWorker visit={visit} />
       <FormField form={form} name="stars">
         {(field) => <StarPicker {...field} value={Number(field.value)} />}
       </FormField>
@@ -95,30 +64,6 @@ export function ReviewForm({ header, visit }: Props): ReactElement {
         </FormField>
         {form.watch('keptRules') === false && <FormText form={form} name="details" {...DETAILS_FIELD} />}
       </Card>
-    </ScrollScreen>
-  );
-}
-
-/** The private question alone, for a student who does not want to leave a review. */
-export function ConductForm({ header, visit }: Props): ReactElement {
-  const conduct = useRouteWrite('answerConduct');
-  const form = useCheckedForm({
-    schema: conductInput,
-    defaults: { details: '' },
-    send: (body) => conduct.send({ params: { id: visit.id }, body }),
-    onDone: (_done, { keptRules }) => {
-      showToast(keptRules ? 'Thank you for answering.' : REPORTED);
-      router.dismissTo(`/threads/${visit.threadId}`);
-    },
-  });
-  return (
-    <ScrollScreen header={header} footer={<FormSubmit form={form} label="Send answer" />}>
-      <Worker visit={visit} />
-      <PrivateMark />
-      <FormField form={form} name="keptRules">
-        {(field) => <ChipChoice {...field} {...CONDUCT_QUESTION} />}
-      </FormField>
-      {form.watch('keptRules') === false && <FormText form={form} name="details" {...DETAILS_FIELD} />}
     </ScrollScreen>
   );
 }

@@ -6,7 +6,7 @@ import { askToNotify } from '@/hooks/talks/use-alerts';
 import { useCalendarDownload } from '@/hooks/talks/use-private-file';
 import { useThreadWrite } from '@/hooks/talks/use-thread-write';
 import { useAccount } from '@/hooks/use-account';
-import { confirm, type Question } from '@/lib/prompts';
+import { type Question } from '@/lib/prompts';
 import type { VisitStep } from '@/lib/talks/visit-steps';
 
 export const PLEDGE = 'I pledge that no alcohol will be served';
@@ -35,10 +35,8 @@ interface CallOffProps {
 }
 
 function CallOff({ visit, route, label }: CallOffProps): ReactElement {
-  const { run, busy, disabled } = useThreadWrite(route, visit.threadId);
-  const onPress = async (): Promise<unknown> =>
-    (await confirm(QUESTIONS[route])) && run({ params: { id: visit.id } });
-  return <Button compact variant="outlined" {...{ label, busy, disabled, onPress }} style={SHARING} />;
+  const press = useThreadWrite(route, visit.threadId).press({ params: { id: visit.id } }, QUESTIONS[route]);
+  return <Button compact variant="outlined" label={label} {...press} style={SHARING} />;
 }
 
 function Answer({ visit }: { visit: Visit }): ReactElement {

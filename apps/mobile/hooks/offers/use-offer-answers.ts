@@ -1,11 +1,9 @@
 import { LIMITS, type Offer, type Posting } from '@alumni/contract';
 import { router } from 'expo-router';
 import { askToNotify } from '@/hooks/talks/use-alerts';
-import { useRouteWrite } from '@/hooks/use-route-write';
-import { confirm, showToast } from '@/lib/prompts';
-import { OFFER_ROUTES, THREAD_ROUTES } from '@/lib/talks/stale-routes';
-
-type Press = { onPress: () => void; busy: boolean; disabled: boolean };
+import { useRouteWrite, type Press } from '@/hooks/use-route-write';
+import { showToast } from '@/lib/prompts';
+import { OFFER_ROUTES, THREAD_ROUTES } from '@/lib/stale-routes';
 
 /** The props of the two buttons with which a student answers an offer or a posting. */
 export function useOfferAnswers({ id, kind }: Offer | Posting): Record<'accept' | 'decline', Press> {
@@ -23,21 +21,18 @@ export function useOfferAnswers({ id, kind }: Offer | Posting): Record<'accept' 
     onDone: () => showToast('Declined.'),
   });
 
-  async function askThenDecline(): Promise<void> {
-    const agreed = await confirm({
-      title: `Decline this ${kind}?`,
-      message: isPosting
-        ? 'It leaves your list for good. The recruiter is not told.'
-        : `Its sender cannot send you another for ${LIMITS.declineWaitDays} days.`,
-      confirmLabel: `Decline ${kind}`,
-      danger: true,
-    });
-    if (agreed) await decline.run(input);
-  }
+  const question = {
+    title: `Decline this ${kind}?`,
+    message: isPosting
+      ? 'It leaves your list for good. The recruiter is not told.'
+      : `Its sender cannot send you another for ${LIMITS.declineWaitDays} days.`,
+    confirmLabel: `Decline ${kind}`,
+    danger: true,
+  };
 
   const disabled = accept.disabled || decline.disabled;
   return {
-    accept: { onPress: () => void accept.run(input), busy: accept.busy, disabled },
-    decline: { onPress: () => void askThenDecline(), busy: decline.busy, disabled },
+    accept: { ...accept.press(input), disabled },
+    decline: { ...decline.press(input, question), disabled },
   };
 }

@@ -3,7 +3,7 @@ import { canSend, EMPTY_DRAFT, type Draft } from '@/lib/talks/talk-store';
 import { refuseText } from '@/services/screening';
 import { useTalkClient, useTalks } from './use-talks';
 
-export interface Composer {
+interface Composer {
   draft: Draft;
   /** Connected and caught up. */
   ready: boolean;

@@ -32,7 +32,7 @@ export function usePrivateImage({ url, name, mediaType }: Attachment): {
   return { uri, failed: !uri && (failed || !online) };
 }
 
-export interface Download {
+interface Download {
   start: () => void;
   busy: boolean;
 }

@@ -1,22 +1,15 @@
 import { LIMITS } from '@alumni/contract';
 import { router } from 'expo-router';
-import { useRouteWrite } from '@/hooks/use-route-write';
-import { confirm, showToast, type Question } from '@/lib/prompts';
-import { REQUEST_ROUTES } from '@/lib/talks/stale-routes';
+import { useRouteWrite, type Press } from '@/hooks/use-route-write';
+import { showToast, type Question } from '@/lib/prompts';
+import { REQUEST_ROUTES } from '@/lib/stale-routes';
 import { askToNotify } from './use-alerts';
-
-/** The props of a button. */
-interface Answer {
-  onPress: () => void;
-  busy: boolean;
-  disabled: boolean;
-}
 
 /** What can be done with a pending request to or from the person named. */
 export function useRequestAnswers(
   id: string,
   name: string,
-): Record<'accept' | 'decline' | 'withdraw', Answer> {
+): Record<'accept' | 'decline' | 'withdraw', Press> {
   const refresh = REQUEST_ROUTES;
   const accept = useRouteWrite('acceptRequest', {
     refresh,
@@ -32,12 +25,10 @@ export function useRequestAnswers(
   });
   const disabled = accept.disabled || decline.disabled || withdraw.disabled;
 
-  function answer(write: typeof accept | typeof decline | typeof withdraw, question?: Question): Answer {
-    const onPress = async (): Promise<void> => {
-      if (!question || (await confirm(question))) await write.run({ params: { id } });
-    };
-    return { onPress, busy: write.busy, disabled };
-  }
+  const answer = (write: typeof accept | typeof decline | typeof withdraw, question?: Question): Press => ({
+    ...write.press({ params: { id } }, question),
+    disabled,
+  });
 
   return {
     accept: answer(accept),

@@ -1,24 +1,18 @@
-import type { Message, Page, Thread } from '@alumni/contract';
+import type { Message, Thread } from '@alumni/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, type InfiniteData } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useAccount } from '@/hooks/use-account';
-import { useRouteQuery, type RouteQuery } from '@/hooks/use-route-query';
-import { isGone, queryClient, refresh, routeKey } from '@/lib/query-cache';
-import { THREAD_ROUTES } from '@/lib/talks/stale-routes';
+import { orListed, useRouteQuery, type RouteQuery } from '@/hooks/use-route-query';
+import { refresh } from '@/lib/query-cache';
+import { THREAD_ROUTES } from '@/lib/stale-routes';
 import { canSend } from '@/lib/talks/talk-store';
 import { api } from '@/services/api';
 import { useTalkClient, useTalks } from './use-talks';
 
-function listedThread(id: string): Thread | undefined {
-  const list = queryClient.getQueryData<InfiniteData<Page<Thread>>>(routeKey('listThreads'));
-  return list?.pages.flatMap((page) => page.items).find((thread) => thread.id === id);
-}
-
 /** A thread, taken from the list of talks until its own answer arrives. */
 export function useThread(id: string): RouteQuery<Thread> {
-  const query = useRouteQuery('getThread', { params: { id } });
-  return { ...query, data: query.data ?? (isGone(query.error) ? undefined : listedThread(id)) };
+  return orListed(useRouteQuery('getThread', { params: { id } }), 'listThreads', id);
 }
 
 const onFocusChange = (listener: () => void): (() => void) => focusManager.subscribe(listener);

@@ -1,9 +1,9 @@
 import { LIMITS, type Post } from '@alumni/contract';
-import { promptForPremium } from '@/components/premium/premium-prompt';
 import { useAccount } from '@/hooks/use-account';
 import { useRouteWrite } from '@/hooks/use-route-write';
+import { promptForPremium } from '@/lib/premium-prompt';
 import { confirm, showToast } from '@/lib/prompts';
-import { TIMELINE_ROUTES } from '@/lib/timeline-cache';
+import { TIMELINE_ROUTES } from '@/lib/stale-routes';
 
 const { boostPoints, boostHours, monthlyPoints } = LIMITS;
 

@@ -1,7 +1,5 @@
-import { space } from '@alumni/palette';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { OpenPostings, OwnPostings, ReceivedOffers, SentOffers } from '@/components/offers/offer-lists';
 import { Screen, Segments, TabHeader } from '@/components/ui';
 import { useProfile } from '@/hooks/use-account';
@@ -22,17 +20,14 @@ export default function OffersTab(): ReactElement {
   const segments = [first, INTERNSHIPS, ...(isRecruiter ? [OWN_POSTINGS] : [])];
   const { value, List } = segments.find((segment) => segment.value === view) ?? first;
   const header = (
-    <>
-      <TabHeader title="Offers" subtitle="Scouts, offers and internships" />
-      <View style={styles.segments}>
-        <Segments
-          label="Offers"
-          options={segments}
-          value={value}
-          onChange={(next) => router.setParams({ view: next })}
-        />
-      </View>
-    </>
+    <TabHeader title="Offers" subtitle="Scouts, offers and internships">
+      <Segments
+        label="Offers"
+        options={segments}
+        value={value}
+        onChange={(next) => router.setParams({ view: next })}
+      />
+    </TabHeader>
   );
   return (
     <Screen header={header}>
@@ -40,7 +35,3 @@ export default function OffersTab(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-});

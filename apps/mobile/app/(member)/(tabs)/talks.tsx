@@ -1,7 +1,5 @@
-import { space } from '@alumni/palette';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { RequestList, ThreadList, VisitList } from '@/components/talks/talk-lists';
 import { Screen, Segments, TabHeader } from '@/components/ui';
 import { useRouteQuery } from '@/hooks/use-route-query';
@@ -14,21 +12,18 @@ export default function TalksTab(): ReactElement {
   const box = view === 'received' || view === 'sent' ? view : null;
   const segment = box ? 'requests' : view === 'visits' ? 'visits' : 'chats';
   const header = (
-    <>
-      <TabHeader title="Talks" subtitle="Your chats, requests and visits" />
-      <View style={styles.segments}>
-        <Segments
-          label="Talks"
-          value={segment}
-          onChange={(next) => show(next !== 'requests' ? next : inbox?.pendingRequests ? 'received' : 'sent')}
-          options={[
-            { value: 'chats', label: 'Chats', count: inbox?.unreadMessages },
-            { value: 'requests', label: 'Requests', count: inbox?.pendingRequests },
-            { value: 'visits', label: 'Visits' },
-          ]}
-        />
-      </View>
-    </>
+    <TabHeader title="Talks" subtitle="Your chats, requests and visits">
+      <Segments
+        label="Talks"
+        value={segment}
+        onChange={(next) => show(next !== 'requests' ? next : inbox?.pendingRequests ? 'received' : 'sent')}
+        options={[
+          { value: 'chats', label: 'Chats', count: inbox?.unreadMessages },
+          { value: 'requests', label: 'Requests', count: inbox?.pendingRequests },
+          { value: 'visits', label: 'Visits' },
+        ]}
+      />
+    </TabHeader>
   );
   return (
     <Screen header={header}>
@@ -38,7 +33,3 @@ export default function TalksTab(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
-});

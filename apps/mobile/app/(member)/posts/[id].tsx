@@ -9,19 +9,17 @@ import { BackHeader, Badge, NotLoaded, PagedList, Row, Screen, Text } from '@/co
 import { VerificationReminder } from '@/components/verification/verification-reminder';
 import { useBoost } from '@/hooks/timeline/use-boost';
 import { useProfile } from '@/hooks/use-account';
-import { usePagedRoute, useRouteQuery } from '@/hooks/use-route-query';
-import { isGone } from '@/lib/query-cache';
-import { postInFeed } from '@/lib/timeline-cache';
+import { orListed, usePagedRoute, useRouteQuery } from '@/hooks/use-route-query';
 import { goBack } from '@/utils/go-back';
 
 export default function PostPage(): ReactElement {
   const params = { id: useLocalSearchParams<{ id: string }>().id };
   const mayComment = mayParticipate(useProfile());
-  const query = useRouteQuery('getPost', { params });
+  const query = orListed(useRouteQuery('getPost', { params }), 'listPosts', params.id);
   const comments = usePagedRoute('listComments', { params });
   const menu = useWritingMenu(() => goBack('/timeline'));
   const boost = useBoost();
-  const post = query.data ?? (isGone(query.error) ? undefined : postInFeed(params.id));
+  const post = query.data;
   const header = <BackHeader title="Question" fallback="/timeline" />;
 
   if (!post) {

@@ -3,14 +3,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormField, FormSubmit, FormText } from '@/components/form';
 import { ComposerGate } from '@/components/offers/composer-gate';
-import { PersonLine } from '@/components/talks/person-line';
+import { PersonLine } from '@/components/profile/person-line';
 import { Card, ChipChoice } from '@/components/ui';
 import { askToNotify } from '@/hooks/talks/use-alerts';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { showToast } from '@/lib/prompts';
-import { OFFER_ROUTES } from '@/lib/talks/stale-routes';
+import { OFFER_ROUTES } from '@/lib/stale-routes';
 
 const KINDS = SENT_OFFER_KINDS.map((value) => ({ value, label: OFFER_KIND_NAMES[value] }));
 

@@ -1,7 +1,7 @@
 import type { Thread } from '@alumni/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CorrectionForm } from '@/components/entry-sheets/entry-sheet-forms';
+import { CorrectionForm } from '@/components/entry-sheets/correction-form';
 import { StepGate } from '@/components/talks/step-gate';
 import { useTalks } from '@/hooks/talks/use-talks';
 import { useThread, useWatchThread } from '@/hooks/talks/use-thread';

@@ -1,7 +1,7 @@
 import type { Thread } from '@alumni/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntrySheetForm } from '@/components/entry-sheets/entry-sheet-forms';
+import { EntrySheetForm } from '@/components/entry-sheets/entry-sheet-form';
 import { StepGate } from '@/components/talks/step-gate';
 import { useThread } from '@/hooks/talks/use-thread';
 import { useProfile } from '@/hooks/use-account';

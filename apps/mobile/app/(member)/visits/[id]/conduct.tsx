@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ConductForm } from '@/components/visits/review-form';
+import { ConductForm } from '@/components/visits/conduct-form';
 import { VisitGate } from '@/components/visits/visit-gate';
 
 export default function ConductPage(): ReactElement {

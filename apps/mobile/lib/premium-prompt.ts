@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { confirm } from '@/lib/prompts';
+import { confirm } from './prompts';
 
 /** Says why something needs Premium, and offers the way to it. */
 export function promptForPremium(why: string, title = 'This needs Premium'): void {

@@ -8,6 +8,7 @@ export const REQUEST_ROUTES: RouteName[] = [
   'getRequestAllowance',
 ];
 export const VISIT_ROUTES: RouteName[] = ['listUpcomingVisits', 'getVisit'];
+export const TIMELINE_ROUTES: RouteName[] = ['listPosts', 'getPost', 'listComments'];
 export const OFFER_ROUTES: RouteName[] = [
   'getInbox',
   'listOffers',
@@ -28,7 +29,7 @@ const BY_TOPIC: Record<Topic, RouteName[]> = {
   ],
   threads: [...REQUEST_ROUTES, ...VISIT_ROUTES, 'getThread'],
   offers: OFFER_ROUTES,
-  timeline: ['listPosts', 'getPost', 'listComments'],
+  timeline: TIMELINE_ROUTES,
   people: ['searchPeople', 'getPerson', 'listReviews'],
   refuse_list: ['getRefuseList'],
 };
