@@ -1,10 +1,13 @@
-import { CLOSE_CODES, LIMITS, type ServerFrame } from '@alumni/contract';
+import { CLOSE_CODES, LIMITS, type ServerFrame, type Topic } from '@alumni/contract';
 import type { WebSocket } from 'ws';
 import type { BusEvent } from './bus';
 import { MINUTE } from './clock';
 
 // A reader this far behind is dropped. It loses nothing, since it catches up on reconnecting.
 const MAX_UNSENT_BYTES = 1024 * 1024;
+
+// Any user can cause a change that everyone hears of, and each phone answers it with a fetch.
+export const BROADCAST_GAP_MS = 5000;
 
 export interface Connection {
   socket: WebSocket;
@@ -28,6 +31,9 @@ export class Sockets {
   private readonly awaitingPong = new WeakSet<WebSocket>();
   /** Apart from the sockets, so that reconnecting does not reset a user's count. */
   private frames = { minute: 0, byUser: new Map<string, number>() };
+
+  /** The topics that everyone was told of lately, and whether each has changed again since. */
+  private readonly resting = new Map<Topic, boolean>();
 
   constructor(private readonly framesPerMinute: number) {}
 
@@ -62,8 +68,8 @@ export class Sockets {
 
   apply(event: BusEvent): void {
     if (event.kind === 'frame') {
-      const text = Buffer.from(JSON.stringify(event.frame));
-      for (const { socket } of this.of(event.to)) sendText(socket, text);
+      if (event.to === 'everyone' && event.frame.type === 'changed') this.tellEveryone(event.frame.topic);
+      else this.send(event.to, event.frame);
     } else if (event.kind === 'disconnect') {
       for (const { socket, sessionId } of this.of([event.userId])) {
         if (sessionId !== event.exceptSession && sessionId === (event.onlySession ?? sessionId))
@@ -86,6 +92,24 @@ export class Sockets {
       else socket.ping();
       this.awaitingPong.add(socket);
     }
+  }
+
+  /** At once, and then once more at the end of the gap for however many changes fell within it. */
+  private tellEveryone(topic: Topic): void {
+    const isResting = this.resting.has(topic);
+    this.resting.set(topic, isResting);
+    if (isResting) return;
+    this.send('everyone', { type: 'changed', topic });
+    setTimeout(() => {
+      const changedAgain = this.resting.get(topic);
+      this.resting.delete(topic);
+      if (changedAgain) this.tellEveryone(topic);
+    }, BROADCAST_GAP_MS).unref();
+  }
+
+  private send(to: readonly string[] | 'everyone', frame: ServerFrame): void {
+    const text = Buffer.from(JSON.stringify(frame));
+    for (const { socket } of this.of(to)) sendText(socket, text);
   }
 
   private of(to: readonly string[] | 'everyone'): Connection[] {
