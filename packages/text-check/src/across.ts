@@ -9,6 +9,8 @@ import type { Finding, Rule, Span } from './types';
 const MOST_MESSAGES = 12;
 /** Only the text near a join can be part of something split. */
 const REACH = 120;
+/** Enough for all but the last digit of a phone number, spelled out. Each message that starts within it costs a reading. */
+const REACH_BACK = 64;
 
 const flagged = (rule: Rule, span: Span): Finding => ({
   verdict: 'flag',
@@ -17,17 +19,18 @@ const flagged = (rule: Rule, span: Span): Finding => ({
   reasons: ['Read with the messages before it, this spells something that would be refused.'],
 });
 
+const isRefusedAlone = (reader: Reader, last: string): boolean =>
+  sharedConcerns(reader.read(last.slice(0, REACH)), 'message').some(refuses);
+
 /** A refusal that reaches into the last message, and that the last message would not earn alone. */
-function splitRefusal(
-  reader: Reader,
-  earlier: string,
-  last: string,
-  isRefusedAlone: boolean,
-): Finding | null {
+function splitRefusal(reader: Reader, earlier: string, last: string): Finding | null {
   const reading = reader.read(earlier + last.slice(0, REACH));
-  for (const concern of sharedConcerns(reading, 'message').filter(refuses)) {
-    const [start, end] = reading.text.span(concern).map((offset) => offset - earlier.length) as Span;
-    if (end > 0 && (start < 0 || !isRefusedAlone)) return flagged(concern.rule, [0, end]);
+  const refusals = sharedConcerns(reading, 'message')
+    .filter(refuses)
+    .map((concern) => ({ rule: concern.rule, span: reading.text.span(concern) }));
+  for (const { rule, span } of refusals) {
+    const [start, end] = span.map((offset) => offset - earlier.length) as Span;
+    if (end > 0 && (start < 0 || !isRefusedAlone(reader, last))) return flagged(rule, [0, end]);
   }
   return null;
 }
@@ -64,11 +67,10 @@ export function checkAcross(reader: Reader, texts: readonly string[]): Finding {
   const earlier = texts.slice(-MOST_MESSAGES, -1).map((text) => text.slice(-REACH));
   const last = texts[texts.length - 1] ?? '';
   if (earlier.length === 0) return pass();
-  const isRefusedAlone = sharedConcerns(reader.read(last.slice(0, REACH)), 'message').some(refuses);
   // A word's pieces join directly, from any message on; a phrase's words join with spaces.
   const joins = [...earlier.map((_, first) => earlier.slice(first).join('')), `${earlier.join(' ')} `];
-  for (const joined of new Set(joins.map((join) => join.slice(-REACH)))) {
-    const finding = splitRefusal(reader, joined, last, isRefusedAlone);
+  for (const joined of new Set(joins.map((join) => join.slice(-REACH_BACK)))) {
+    const finding = splitRefusal(reader, joined, last);
     if (finding) return finding;
   }
   return splitNumber(reader, earlier, last) ?? pass();
