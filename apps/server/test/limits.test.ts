@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { CLOSE_CODES, LIMITS, routes } from '@alumni/contract';
@@ -249,7 +250,7 @@ describe('rates', async () => {
     );
   });
 
-  test('frames have their rate', async () => {
+  test('frames have their rate, which a new socket does not reset', async () => {
     const { student } = await newScene(limited);
     // The count starts again with each minute of the clock.
     limited.clock.advance(60_000 - (limited.clock.now().getTime() % 60_000));
@@ -257,5 +258,12 @@ describe('rates', async () => {
     for (let count = 0; count <= RATE; count++) first.send({ type: 'ping' });
     expect((await first.next('error')).code).toBe('too_many_attempts');
     expect(first.frames.filter(({ type }) => type === 'pong')).toHaveLength(RATE);
+
+    first.socket.close();
+    await expect.poll(() => limited.services.sockets.has(student.id), { timeout: 20_000 }).toBe(false);
+    const second = await connect(limited.url, student.token);
+    second.send({ type: 'ping' });
+    await once(second.socket, 'message');
+    expect(second.frames.at(-1)).toMatchObject({ code: 'too_many_attempts' });
   });
 });
