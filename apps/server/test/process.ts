@@ -58,8 +58,8 @@ export class ServerProcess {
   url = '';
   printed = { stdout: '', stderr: '' };
   exited?: Promise<number | null>;
+  moderatorToken: string | null = null;
   private child?: ChildProcess;
-  private moderatorToken: string | null = null;
 
   constructor(readonly settings: Settings) {}
 

@@ -18,7 +18,7 @@ test.skipIf(!process.env.TEST_DATABASE_URL || !postgresPrograms())(
     await Promise.all(servers.map((server) => server.start()));
     const { student, worker, threadId } = await servers[0].talk();
     const phones = [student, worker].map((actor, side) =>
-      realPhone(servers[side].url, { ...actor, api: servers[side].callAs(actor) }, threadId),
+      realPhone(servers[side].url, { ...actor, call: servers[side].callAs(actor) }, threadId),
     );
 
     const outages: Record<number, 'fast' | 'immediate'> = { 20: 'immediate', 45: 'fast', 70: 'immediate' };

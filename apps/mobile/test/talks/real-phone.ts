@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { PATIENCE, wholeThread } from '../../../server/test/process';
-import type { Member } from '../../../server/test/talk-scenes';
+import type { Actor } from '../../../server/test/world';
 import { webSocketTo } from '../../lib/talks/live-socket';
 import { TalkClient } from '../../lib/talks/talk-client';
 import { canSend } from '../../lib/talks/talk-store';
 import { memoryStorage } from './model-thread';
 
 /** The app's own chat client on a real socket, with one thread open. It stops with the test. */
-export function realPhone(origin: string, { id, token, api }: Member, threadId: string) {
+export function realPhone(origin: string, { id, token, call: api }: Actor, threadId: string) {
   const line = { socket: undefined as WebSocket | undefined };
   class CutSocket extends WebSocket {
     constructor(url: string) {

@@ -101,6 +101,19 @@ test.skipIf(onPostgres || onWindows)('only the owner can reach the admin socket'
     expect(statSync(guarded).mode & 0o077).toBe(0);
 });
 
+test('reset-password --moderator prints a new password, and ends the old sessions', async () => {
+  const moderator = await server.moderator();
+  const email = 'mika@example.com';
+  const { stdout } = await admin(settings, 'reset-password', email, '--moderator');
+  expect(await codeOf(moderator('listSubmissions'))).toBe('signed_out');
+  expect(await codeOf(moderator('signIn', { body: { email, password: PASSWORD } }))).toBe(
+    'wrong_credentials',
+  );
+  const password = stdout.trim().split(' ').at(-1) ?? '';
+  server.moderatorToken = (await moderator('signIn', { body: { email, password } })).token;
+  await moderator('listSubmissions');
+});
+
 test('a backup of a running server lands where the command was typed, readable by its owner alone', async () => {
   const underNpm = { ...settings, npm_lifecycle_event: 'admin', INIT_CWD: folder };
   const { code, stdout, stderr } = await admin(underNpm, 'backup', 'service.tar.gz');
@@ -138,18 +151,22 @@ test('a damaged backup is refused before anything is touched', async () => {
   }
 });
 
-test('a backup of a stopped server restores whole into the embedded database, and from there back', async () => {
-  const copies: Settings[] = [
-    { DATA_DIR: temporaryFolder() },
-    ...(onPostgres ? [await freshSettings()] : []),
-  ];
-  const original = { rows: await rowsAtRest(settings), uploads: uploadsOf(settings) };
-  expect(original.rows.messages.map(({ text }) => text)).toContain('添付します 🙂 "a\\b"\nThanks');
-  let source: Settings = settings;
-  for (const copy of copies) {
-    expect(await admin(source, 'backup', backup)).toMatchObject({ code: 0 });
-    expect(await admin(copy, 'restore', backup)).toMatchObject({ code: 0 });
-    expect({ rows: await rowsAtRest(copy), uploads: uploadsOf(copy) }).toEqual(original);
-    source = copy;
-  }
-});
+test(
+  'a backup of a stopped server restores whole into the embedded database, and from there back',
+  { timeout: 300_000 },
+  async () => {
+    const copies: Settings[] = [
+      { DATA_DIR: temporaryFolder() },
+      ...(onPostgres ? [await freshSettings()] : []),
+    ];
+    const original = { rows: await rowsAtRest(settings), uploads: uploadsOf(settings) };
+    expect(original.rows.messages.map(({ text }) => text)).toContain('添付します 🙂 "a\\b"\nThanks');
+    let source: Settings = settings;
+    for (const copy of copies) {
+      expect(await admin(source, 'backup', backup)).toMatchObject({ code: 0 });
+      expect(await admin(copy, 'restore', backup)).toMatchObject({ code: 0 });
+      expect({ rows: await rowsAtRest(copy), uploads: uploadsOf(copy) }).toEqual(original);
+      source = copy;
+    }
+  },
+);

@@ -34,8 +34,8 @@ export function addAdminCommands(program: Command): void {
     .command('restore')
     .description('load a backup into either kind of database; stop the server first')
     .argument('<file>', 'a backup from this release or an earlier one')
-    .option('--replace', 'erase the records and uploads that are there now', false)
-    .action(async (typed: string, { replace }: { replace: boolean }) =>
+    .option('--replace', 'erase the records and uploads that are there now')
+    .action(async (typed: string, { replace = false }: { replace?: boolean }) =>
       console.log(await runRestore(readConfig(process.env), whereTyped(typed), replace, printedProgress())),
     );
 
@@ -48,9 +48,10 @@ export function addAdminCommands(program: Command): void {
     .command('reset-password')
     .description('print a one-time link with which a user chooses a new password')
     .argument('<email>', 'the address that they sign in with')
-    .action(async (typed: string) => {
+    .option('--moderator', 'give a moderator a new random password instead, and sign them out')
+    .action(async (typed: string, { moderator }: { moderator?: boolean }) => {
       const { data: email } = emailSchema.safeParse(typed);
       if (!email) throw new OperatorError(`${typed} is not an e-mail address.`);
-      console.log(await run({ name: 'reset-password', email }));
+      console.log(await run({ name: moderator ? 'reset-moderator' : 'reset-password', email }));
     });
 }

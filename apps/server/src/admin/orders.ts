@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { issueResetCode } from '../features/accounts/password-reset';
+import { resetModeratorPassword } from '../features/moderation/password-reset';
 import { jobsOf } from '../jobs';
 import { withCopy } from '../platform/database/embedded';
 import { OperatorError } from '../platform/operator-error';
@@ -12,7 +13,7 @@ import type { Output } from './output';
 export const orderSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('backup') }),
   z.object({ name: z.literal('maintain') }),
-  z.object({ name: z.literal('reset-password'), email: z.string() }),
+  z.object({ name: z.enum(['reset-password', 'reset-moderator']), email: z.string() }),
 ]);
 export type Order = z.infer<typeof orderSchema>;
 
@@ -34,8 +35,14 @@ async function maintain(services: Services, progress: Progress): Promise<string>
 
 async function resetPassword({ transact }: Services, email: string, origin: string): Promise<string> {
   const code = await transact((work) => issueResetCode(work, email));
-  if (!code) throw new OperatorError(`No account has the e-mail ${email}.`);
+  if (!code) throw new OperatorError(`No account has the e-mail ${email}. For a moderator, add --moderator.`);
   return `Give this link to ${email} alone. It works once, within a day:\n  ${origin}/reset-password?code=${code}`;
+}
+
+async function resetModerator({ transact }: Services, email: string): Promise<string> {
+  const password = await resetModeratorPassword(transact, email);
+  if (!password) throw new OperatorError(`No current moderator has the e-mail ${email}.`);
+  return `Give this password to ${email} alone, who should then change it in the console:\n  ${password}`;
 }
 
 /** Returns what to tell the operator. `origin` is the address that users reach. */
@@ -47,5 +54,7 @@ export function carryOut(services: Services, origin: string, order: Order, outpu
       return maintain(services, output.progress);
     case 'reset-password':
       return resetPassword(services, order.email, origin);
+    case 'reset-moderator':
+      return resetModerator(services, order.email);
   }
 }
