@@ -54,6 +54,8 @@ test.each([
   ['志望動機（下書き）.jpg', '志望動機(下書き).jpg'],
   ['ガクチカ.jpg'.normalize('NFD'), 'ガクチカ.jpg'],
   [encodeURIComponent('自己PR 第2稿.jpg'), '自己PR 第2稿.jpg'],
+  ['達成率100%達成.jpg', '達成率100%達成.jpg'],
+  [encodeURIComponent(`${'志望動機'.repeat(10)}.jpg`), `${'志望動機'.repeat(10)}.jpg`],
   ['1／6版\u202e.jpg', '1_6版.jpg'],
 ])('a file named %s arrives and downloads as %s', async (given, name) => {
   const { worker, file } = await upload(given, photo);

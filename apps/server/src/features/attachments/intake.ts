@@ -1,4 +1,3 @@
-import { unescape } from 'node:querystring';
 import { buffer } from 'node:stream/consumers';
 import { ApiError, LIMITS } from '@alumni/contract';
 import type { MultipartFile } from '@fastify/multipart';
@@ -62,6 +61,15 @@ function explainRefusal(kind: string | undefined): string {
   return advice ?? `${what} Choose a JPEG, PNG or WebP image, or a PDF.`;
 }
 
+/** React Native percent-encodes a file's name. A browser leaves it alone, so its "100%.pdf" does not decode. */
+function decodeName(given: string): string {
+  try {
+    return decodeURIComponent(given);
+  } catch {
+    return given;
+  }
+}
+
 /** Judges a file by its content, and names it with the extension that matches. */
 async function clean(part: string, givenName: string, original: Buffer): Promise<CleanFile> {
   if (original.length === 0)
@@ -69,8 +77,7 @@ async function clean(part: string, givenName: string, original: Buffer): Promise
   const type = await fileTypeFromBuffer(original);
   if (!type || !['jpg', 'png', 'webp', 'pdf'].includes(type.ext))
     throw ApiError.atField('unsupported_file', part, explainRefusal(type?.ext));
-  // React Native percent-encodes the name, and browsers do so to a quotation mark.
-  const name = unescape(givenName).trim();
+  const name = decodeName(givenName).trim();
   const stem = name.replace(/\.(jpe?g|jfif|png|webp|hei[cf]|pdf)$/i, '') || 'file';
   const drawn =
     type.ext === 'pdf' ? { content: original, width: null, height: null } : await redraw(part, original);
