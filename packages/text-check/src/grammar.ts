@@ -20,9 +20,12 @@ function endingAt<Found extends Range>(
   const { text } = reading;
   let end = at;
   while (at - end < 4 && !isLetter(text.kind(end - 1)) && text.kind(end - 1) !== STOP) end--;
-  return ranges
-    .slice(firstFrom(ranges, at - LONGEST_CUE), firstFrom(ranges, at))
-    .find((range) => range.to >= end && range.to <= at && fits(range));
+  for (let index = firstFrom(ranges, at - LONGEST_CUE); index < ranges.length; index++) {
+    const range = ranges[index] as Found;
+    if (range.from >= at) break;
+    if (range.to >= end && range.to <= at && fits(range)) return range;
+  }
+  return undefined;
 }
 
 /** The words that lead up to an insult, past any that only strengthen it: "you are" in "you are such a fat …". */
@@ -39,10 +42,18 @@ export function subjectOf(reading: Reading, word: Range): Hint | undefined {
   return undefined;
 }
 
+/** What people say before a name that they call someone, often with no comma: "shut up you idiot". */
+const CALLING_OUT =
+  /\b(?:shut up|shut it|listen|hey|oi|oh|go away|get lost|get out|grow up|wake up|give up|lol|bye) $/;
+
 export function startsClause({ text }: Reading, { from }: Range): boolean {
   const kind = text.kind(text.kind(from - 1) === SPACE ? from - 2 : from - 1);
-  return !isLetter(kind);
+  return !isLetter(kind) || CALLING_OUT.test(text.slice(from - 10, from));
 }
+
+/** A clause may end in the person whom the insult describes: "you stupid little girl". */
+const PERSON =
+  /^(?: (?:little|old|young|bloody|damn|fucking))* (?:girl|boy|kid|child|woman|man|guy|lady|person|human being|human|student|intern|graduate|applicant|candidate|recruiter|mentor|foreigner|creature|thing|(?:girl|kid|student|intern)s|women) ?(?:$|[^a-z0-9 '-])/;
 
 const ENGLISH_ENDING =
   /^ ?(?:$|[^a-z0-9 '-]|- |(?:and|who|with|that|like|if|lol|lmao|honestly|tbh|go|get|just|you)\b)/;
@@ -54,8 +65,9 @@ export function endsClause(reading: Reading, word: Word): boolean {
   const { text, words } = reading;
   const next = words[firstFrom(words, word.to)];
   if (next && next.from <= word.to + 1 && INSULTING.includes(next.meaning.context ?? '')) return true;
-  const ending = isSpacedLetter(text.kind(word.from)) ? ENGLISH_ENDING : JAPANESE_ENDING;
-  return ending.test(text.slice(word.to, word.to + 12));
+  if (!isSpacedLetter(text.kind(word.from))) return JAPANESE_ENDING.test(text.slice(word.to, word.to + 12));
+  const after = text.slice(word.to, word.to + 40);
+  return ENGLISH_ENDING.test(after) || PERSON.test(after);
 }
 
 const LEAD_IN =

@@ -3,7 +3,12 @@ import type { Cue } from './lexicon/cues';
 import { PATTERNS, type Pattern } from './lexicon/patterns';
 import type { Hint, Reading } from './reading';
 import { isSpacedLetter } from './text/characters';
-import type { Rule } from './types';
+
+/** A pattern that a text fits, with where its anchor starts. The model decides whether it is flagged. */
+export interface Sighting {
+  at: number;
+  concern: Concern;
+}
 
 /** Whoever tells of a thing, or warns of it, is not doing it. */
 const RETOLD: readonly Cue[] = ['reported', 'warning'];
@@ -35,18 +40,16 @@ function concernFrom(reading: Reading, anchor: Hint, pattern: Pattern): Concern 
   return concernAt(range, 'flag', pattern.rule, pattern.reason);
 }
 
-/** Flags cues that are harmless apart and telling together. */
-export function findPatterns(
-  reading: Reading,
-  concerns: Concern[],
-  isPlausible: (rule: Rule) => boolean,
-): void {
+/** The cues that are harmless apart and telling together, in order of their anchors. */
+export function findPatterns(reading: Reading): Sighting[] {
+  const sightings: Sighting[] = [];
   for (const hint of reading.hints) {
     const patterns = BY_ANCHOR.get(hint.meaning);
     if (!patterns || reading.isAllowed(hint)) continue;
     for (const pattern of patterns) {
-      const concern = isPlausible(pattern.rule) && concernFrom(reading, hint, pattern);
-      if (concern) concerns.push(concern);
+      const concern = concernFrom(reading, hint, pattern);
+      if (concern) sightings.push({ at: hint.from, concern });
     }
   }
+  return sightings;
 }

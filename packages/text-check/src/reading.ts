@@ -29,9 +29,13 @@ export class Reading {
 
   /** The sentence that holds the range, without its full stop. */
   sentenceAround(range: Range): Range {
+    const { kinds, length } = this.text;
+    const stop = STOP;
+    const first = Math.max(range.from - LONGEST_HALF_SENTENCE, 0);
+    const end = Math.min(range.to + LONGEST_HALF_SENTENCE, length);
     let { from, to } = range;
-    while (from > range.from - LONGEST_HALF_SENTENCE && this.text.kind(from - 1) !== STOP) from--;
-    while (to < range.to + LONGEST_HALF_SENTENCE && this.text.kind(to) !== STOP) to++;
+    while (from > first && kinds[from - 1] !== stop) from--;
+    while (to < end && kinds[to] !== stop) to++;
     return { from, to };
   }
 
@@ -78,6 +82,17 @@ export function cueTerms(lexicons: readonly CueLexicon[]): Term<Cue>[] {
 
 const isHint = (match: Match<ListEntry | Cue>): match is Hint => typeof match.meaning === 'string';
 
+/** A masked word can be read as dozens of listed ones. Of those that would be judged alike, one is enough. */
+function addWord(words: Word[], word: Word): void {
+  const { list, rule, context } = word.meaning;
+  for (let index = words.length - 1; index >= 0 && words[index]?.from === word.from; index--) {
+    const { to, likeness, meaning } = words[index] as Word;
+    const isAlike = meaning.list === list && meaning.rule === rule && meaning.context === context;
+    if (isAlike && to === word.to && likeness === word.likeness) return;
+  }
+  words.push(word);
+}
+
 /** Reads texts for a word list and a set of cues at once. A reading is good until the next one is made. */
 export class Reader {
   private readonly text = new FoldedText();
@@ -95,7 +110,7 @@ export class Reader {
     const reading = new Reading(this.text.read(typed));
     for (const match of this.matcher.find(reading.text)) {
       if (isHint(match)) reading.hints.push(match);
-      else if ((match as Word).meaning.list !== 'allowed') reading.words.push(match as Word);
+      else if ((match as Word).meaning.list !== 'allowed') addWord(reading.words, match as Word);
       // Keeping only those that reach further leaves the list in order of ends too.
       else if (!reading.isAllowed(match)) reading.allowed.push(match);
     }

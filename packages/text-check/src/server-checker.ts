@@ -1,14 +1,16 @@
 import { checkAcross } from './across';
 import { REFUSAL_CUES, sharedConcerns } from './checker';
 import { conclude, refuses } from './findings';
+import { ADVANCE_CUES } from './lexicon/cues/advances';
 import { CONTACT_CUES } from './lexicon/cues/contact';
+import { CONTEMPT_CUES } from './lexicon/cues/contempt';
+import { DEALING_CUES } from './lexicon/cues/dealings';
 import { MEETING_CUES } from './lexicon/cues/meeting';
 import { SEXUAL_CUES } from './lexicon/cues/sexual';
 import { SLANDER_CUES } from './lexicon/cues/slander';
 import { SOLICITATION_CUES } from './lexicon/cues/solicitation';
 import { TALK_CUES } from './lexicon/cues/talk';
 import { Model, type Weights } from './model/model';
-import { findPatterns } from './patterns';
 import { cueTerms, Reader } from './reading';
 import type { ListEntry, ServerChecker } from './types';
 
@@ -20,10 +22,10 @@ const ALL_CUES = cueTerms([
   SEXUAL_CUES,
   SLANDER_CUES,
   SOLICITATION_CUES,
+  ADVANCE_CUES,
+  CONTEMPT_CUES,
+  DEALING_CUES,
 ]);
-
-/** A pattern is blind to all but its cues, so it gives way where the model's log odds are as low as this. */
-const SURELY_CLEAN = -3.5;
 
 export const serverReader = (entries: readonly ListEntry[]): Reader => new Reader(entries, ALL_CUES);
 
@@ -36,7 +38,6 @@ export function checkerWith(entries: readonly ListEntry[], weights: Weights): Se
       const concerns = sharedConcerns(reading, surface);
       if (concerns.some(refuses)) return conclude(reading.text, concerns);
       model.flag(reading, concerns);
-      findPatterns(reading, concerns, (rule) => model.leaning(rule) > SURELY_CLEAN);
       return conclude(reading.text, concerns, model.leaning);
     },
     checkAcross: (texts) => checkAcross(reader, texts),

@@ -105,6 +105,11 @@ report(
   violations.filter((row) => row.kind),
   (row) => `${row.lang} ${row.kind}`,
 );
+report(
+  'Recall by set and kind',
+  violations.filter((row) => row.kind),
+  (row) => `${row.set} ${row.kind}`,
+);
 report('False alarms by set', clean, (row) => `${row.set} ${row.kind ?? ''}`);
 report('False alarms by language', clean, (row) => `${row.lang} ${kindOfClean(row)}`);
 console.log('## False alarms by the rule named\n');

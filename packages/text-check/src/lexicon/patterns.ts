@@ -17,6 +17,7 @@ export interface Pattern {
 const under = (rule: Rule, reason: string, ...shapes: Omit<Pattern, 'rule' | 'reason'>[]): Pattern[] =>
   shapes.map((shape) => ({ rule, reason, ...shape }));
 
+/** The model weighs each of these with the rest of its sentence, and a flag then gives its reason. */
 export const PATTERNS: Pattern[] = [
   ...under(
     'unsafe_meeting',

@@ -1,7 +1,7 @@
 /**
  * The lexicon's notation. Commas and new lines part phrases. `(a|b)` stands for either, and `(|a)` for nothing or
  * `a`. A phrase that starts with `-` is an exception: an innocent word or phrase with one of the others inside it.
- * A cue that ends in punctuation is found only before that punctuation.
+ * A cue that ends in punctuation is found only before that punctuation, and one after a `^` only in katakana.
  */
 const items = (list: string): string[] =>
   list

@@ -4,7 +4,7 @@ import type { Likeness, Term } from './term';
 
 /** Characters that mean themselves in most texts, and another letter in a disguise. */
 // prettier-ignore
-const STAND_INS = [
+export const STAND_INS = [
   '0o', '1il', '3e', '4a', '5s', '6g', '7t', '8b', '9g', '@a', '$s', '!i', '|il', '+t', '€e', '¥y', 'li', 'vu',
   '力か', '工え', '口ろ', '卜と', '夕た', '二に', '八は', '千ち', '才お', '一ー', '-ー', 'つっ', 'ゕか', 'ぁあ', 'ぃい', 'ぇえ', 'ぉお',
 ];
@@ -13,9 +13,8 @@ const STAND_INS = [
 export const standsFor = new Int32Array(0x10000);
 for (const row of STAND_INS) standsFor[codeOf(row)] = row.charCodeAt(1) | ((row.charCodeAt(2) || 0) << 16);
 
-const DRAWLING_KANA = 'ーっぁぃぅぇぉ';
-/** Every character that may be a disguise even where it stands once. */
-export const DISGUISING = DRAWLING_KANA + STAND_INS.map((row) => row.charAt(0)).join('');
+/** These may stretch a word even where they stand once. */
+export const DRAWLING_KANA = 'ーっぁぃぅぇぉ';
 
 const DRAWLS = 1;
 const DRAWLS_WHEN_REPEATED = 2;
@@ -125,6 +124,10 @@ function continuesSpacedOut(text: FoldedText, first: number, last: number): bool
 const readsLAsI = (text: FoldedText, letters: string, path: Int32Array): boolean =>
   [...letters].some((letter, index) => letter === 'i' && text.code(path[index] ?? 0) === codeOf('l'));
 
+/** 「○○さん」 and 「○○大学」 stand for any name. */
+const isInBlank = (text: FoldedText, at: number): boolean =>
+  text.kind(at) === MASK && (text.kind(at - 1) === MASK || text.kind(at + 1) === MASK);
+
 function masksAreFair(
   text: FoldedText,
   term: Term<unknown>,
@@ -136,10 +139,7 @@ function masksAreFair(
   if (term.reach === 'cue')
     return letters.length >= 3 && masks * 3 <= letters.length && text.kind(last) !== MASK;
   if (startsSpaced) return letters.length >= 3 && text.kind(last + 1) !== MASK;
-  // 「○○さん」 and 「○○大学」 stand for any name.
-  const isInBlank = (at: number): boolean =>
-    text.kind(at) === MASK && (text.kind(at - 1) === MASK || text.kind(at + 1) === MASK);
-  return (masks === 1 || masks * 2 < letters.length) && !isInBlank(first) && !isInBlank(last);
+  return (masks === 1 || masks * 2 < letters.length) && !isInBlank(text, first) && !isInBlank(text, last);
 }
 
 /** Judges whether the cells on `path` are the term, perhaps in disguise, or only an accident of other words. */

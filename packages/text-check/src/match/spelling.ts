@@ -13,6 +13,8 @@ export interface Spelling {
   endsInAlphabet: boolean;
   startsInKana: boolean;
   startsInKatakana: boolean;
+  /** Written after a `^`: slang that only its katakana tells from an everyday word. */
+  needsKatakana: boolean;
   isAllKana: boolean;
   /** People leave out the apostrophe of "let's", but not the space of "a round". */
   isContraction: boolean;
@@ -46,6 +48,7 @@ export function spell(phrase: string): Spelling {
     endsInAlphabet: last === ALPHABET,
     startsInKana: isKana(first),
     startsInKatakana: first === KATAKANA,
+    needsKatakana: phrase.startsWith('^'),
     isAllKana: kinds.every(isKana),
     isContraction: phrase.includes("'"),
     closer: hasLetters && !isLetter(text.kind(text.length - 1)) ? text.code(text.length - 1) : 0,

@@ -2,135 +2,140 @@ export const ROOT = 0;
 /** No edge leads to the root, so its number also means "no such node". */
 export const NONE = 0;
 
-const HAS_VALUES = 1 << 16;
-const HAS_FORKS = 1 << 17;
-const CODE = 0xffff;
+/** A node is four numbers. The first has a bit for each Latin letter that leads on, and above them the flags. */
+const NODE_SIZE = 4;
+const FIRST_CHILD = 1;
+const END_OF_CHILDREN = 2;
+/** A bit for the low five bits of every other code that leads on, which rules out most steps without a search. */
+const OTHER_CODES = 3;
 
-/** A node with a fork on a Latin letter has a row of children, one for each letter from `a`. */
 const LETTER_A = 0x61;
-const ROW_SIZE = 26;
+const LETTERS = 26;
+const HAS_VALUES = 1 << LETTERS;
+const LABEL_SHIFT = LETTERS + 1;
+/** Among this many children, reading each is quicker than halving. */
+const FEW = 12;
 
-const hashOf = (node: number, code: number): number => Math.imul(Math.imul(node, 0x10001) ^ code, 0x9e3779b1);
-const bitOf = (hash: number): number => 1 << ((hash >>> 8) & 7);
-const isLatin = (code: number): boolean => (code - LETTER_A) >>> 0 < ROW_SIZE;
+const isLatin = (code: number): boolean => (code - LETTER_A) >>> 0 < LETTERS;
+
+function countBits(bits: number): number {
+  const pairs = bits - ((bits >> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >> 2) & 0x33333333);
+  return Math.imul((fours + (fours >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
+}
+
+interface Keyed {
+  key: string;
+}
+
+/** The values from `from` to `to` of a sorted list, whose keys all go on with `code`. */
+interface Branch {
+  code: number;
+  from: number;
+  to: number;
+}
 
 /**
- * A trie over UTF-16 units in typed arrays, where a step costs the same at any size. Most nodes have one child, which
- * is the next node. Only forks need a row or the hash table, so a walk touches little memory.
+ * A trie over UTF-16 units in typed arrays. A node's children lie side by side, Latin letters first, and close to
+ * their own children, since a walk's time goes on the memory that it touches.
  */
-export class Trie<Value> {
+export class Trie<Value extends Keyed> {
   private readonly rootEdges = new Int32Array(0x10000);
-  /** Two numbers for each node: its flags with the code that leads to the next node, and where its row starts. */
   private readonly nodes: Int32Array;
-  /** The first row is empty, for nodes without one. */
-  private rows = new Int32Array(ROW_SIZE * 64);
-  private rowsEnd = ROW_SIZE;
-  /** Open-addressed triples of parent, code and child. */
-  private readonly forks: Int32Array;
-  /** One bit for each of eight times as many hashes, which rules out most steps without a look at `forks`. */
-  private readonly forkBits: Uint8Array;
-  private readonly shift: number;
-  private readonly firstChildren: Int32Array;
-  private readonly nextSiblings: Int32Array;
-  private readonly values: (readonly Value[])[] = [[]];
+  /** The code that leads to each node. */
+  private readonly codes: Uint16Array;
+  private readonly values: (readonly Value[] | undefined)[] = [undefined];
 
-  constructor(items: readonly (readonly [key: string, value: Value])[]) {
-    const mostNodes = items.reduce((sum, [key]) => sum + key.length, 1);
-    // A key forks off at most once, and one of Latin letters needs no place in the table.
-    const mostForks = items.filter(([key]) => /[^a-z]/.test(key)).length;
-    const bits = Math.ceil(Math.log2(mostForks * 1.5 + 2));
-    this.shift = 32 - bits;
-    this.forks = new Int32Array(3 << bits);
-    this.forkBits = new Uint8Array(1 << bits);
-    this.nodes = new Int32Array(mostNodes * 2);
-    this.firstChildren = new Int32Array(mostNodes);
-    this.nextSiblings = new Int32Array(mostNodes);
-    for (const [key, value] of items) this.insert(key, value);
+  /** `labelsOf` gives the bits, four at most, that a value adds to the node after some of its letters. */
+  constructor(
+    values: readonly Value[],
+    private readonly labelsOf: (value: Value, letters: number) => number,
+  ) {
+    const mostNodes = values.reduce((sum, { key }) => sum + key.length, 1);
+    this.nodes = new Int32Array(mostNodes * NODE_SIZE);
+    this.codes = new Uint16Array(mostNodes);
+    const sorted = [...values].sort((a, b) => (a.key < b.key ? -1 : +(a.key > b.key)));
+    this.fill(ROOT, 0, sorted, 0, sorted.length);
+    this.nodes = this.nodes.slice(0, this.values.length * NODE_SIZE);
+    for (let child = this.firstChild(ROOT); child < this.endOfChildren(ROOT); child++)
+      this.rootEdges[this.codes[child] ?? 0] = child;
   }
 
   child(node: number, code: number): number {
+    const { nodes } = this;
+    const at = node * NODE_SIZE;
+    if (isLatin(code)) {
+      const letters = nodes[at] ?? 0;
+      const bit = 1 << (code - LETTER_A);
+      return (letters & bit) === 0 ? NONE : (nodes[at + FIRST_CHILD] ?? 0) + countBits(letters & (bit - 1));
+    }
     if (node === ROOT) return this.rootEdges[code] ?? NONE;
-    const flags = this.nodes[node * 2] ?? 0;
-    if ((flags & CODE) === code) return node + 1;
-    if (isLatin(code)) return this.rows[(this.nodes[node * 2 + 1] ?? 0) + code - LETTER_A] ?? NONE;
-    if ((flags & HAS_FORKS) === 0) return NONE;
-    const hash = hashOf(node, code);
-    if (((this.forkBits[hash >>> this.shift] ?? 0) & bitOf(hash)) === 0) return NONE;
-    return this.forks[this.slot(node, code) + 2] ?? NONE;
+    return ((nodes[at + OTHER_CODES] ?? 0) & (1 << code)) === 0 ? NONE : this.search(node, code);
   }
 
   firstChild(node: number): number {
-    return this.firstChildren[node] ?? NONE;
+    return this.nodes[node * NODE_SIZE + FIRST_CHILD] ?? 0;
   }
 
-  nextSibling(node: number): number {
-    return this.nextSiblings[node] ?? NONE;
-  }
-
-  hasChildren(node: number): boolean {
-    return ((this.nodes[node * 2] ?? 0) & (CODE | HAS_FORKS)) !== 0;
+  endOfChildren(node: number): number {
+    return this.nodes[node * NODE_SIZE + END_OF_CHILDREN] ?? 0;
   }
 
   hasValues(node: number): boolean {
-    return ((this.nodes[node * 2] ?? 0) & HAS_VALUES) !== 0;
+    return ((this.nodes[node * NODE_SIZE] ?? 0) & HAS_VALUES) !== 0;
   }
 
   valuesAt(node: number): readonly Value[] {
     return this.values[node] ?? [];
   }
 
-  /** Where this fork is, or the free place where it would go. */
-  private slot(node: number, code: number): number {
-    const { forks } = this;
-    let slot = (hashOf(node, code) >>> this.shift) * 3;
-    while (forks[slot + 2] !== NONE && (forks[slot] !== node || forks[slot + 1] !== code)) {
-      slot = slot + 3 === forks.length ? 0 : slot + 3;
+  labelsAt(node: number): number {
+    return (this.nodes[node * NODE_SIZE] ?? 0) >> LABEL_SHIFT;
+  }
+
+  private search(node: number, code: number): number {
+    const { codes } = this;
+    let low = this.firstChild(node) + countBits((this.nodes[node * NODE_SIZE] ?? 0) & (HAS_VALUES - 1));
+    let high = this.endOfChildren(node);
+    while (high - low > FEW) {
+      const middle = (low + high) >> 1;
+      if ((codes[middle] ?? 0) <= code) low = middle;
+      else high = middle;
     }
-    return slot;
+    for (; low < high; low++) if (codes[low] === code) return low;
+    return NONE;
   }
 
-  private insert(key: string, value: Value): void {
-    let node = ROOT;
-    for (let at = 0; at < key.length; at++) {
-      const code = key.charCodeAt(at);
-      node = this.child(node, code) || this.addChild(node, code);
+  /** Builds the node that the sorted values from `from` to `to` reach after `depth` letters, and all below it. */
+  private fill(node: number, depth: number, sorted: readonly Value[], from: number, to: number): void {
+    const ending: Value[] = [];
+    const branches: Branch[] = [];
+    let flags = 0;
+    let others = 0;
+    for (let index = from; index < to; index++) {
+      const value = sorted[index] as Value;
+      flags |= this.labelsOf(value, depth) << LABEL_SHIFT;
+      if (value.key.length === depth) {
+        ending.push(value);
+        continue;
+      }
+      const code = value.key.charCodeAt(depth);
+      const branch = branches[branches.length - 1];
+      if (branch?.code === code) branch.to++;
+      else branches.push({ code, from: index, to: index + 1 });
+      if (isLatin(code)) flags |= 1 << (code - LETTER_A);
+      else others |= 1 << code;
     }
-    this.mark(node, HAS_VALUES);
-    this.values[node] = this.valuesAt(node).concat([value]);
-  }
+    if (branches.length > 1) branches.sort((a, b) => +isLatin(b.code) - +isLatin(a.code) || a.code - b.code);
 
-  private addChild(node: number, code: number): number {
-    const child = this.values.push(this.valuesAt(ROOT)) - 1;
-    if (node === ROOT) this.rootEdges[code] = child;
-    else if (child === node + 1) this.mark(node, code);
-    else this.addFork(node, code, child);
-    this.nextSiblings[child] = this.firstChild(node);
-    this.firstChildren[node] = child;
-    return child;
-  }
-
-  private addFork(node: number, code: number, child: number): void {
-    this.mark(node, HAS_FORKS);
-    if (isLatin(code)) {
-      const row = (this.nodes[node * 2 + 1] ||= this.addRow());
-      this.rows[row + code - LETTER_A] = child;
-      return;
-    }
-    const hash = hashOf(node, code);
-    this.forkBits[hash >>> this.shift] = (this.forkBits[hash >>> this.shift] ?? 0) | bitOf(hash);
-    this.forks.set([node, code, child], this.slot(node, code));
-  }
-
-  private addRow(): number {
-    if (this.rowsEnd === this.rows.length) {
-      const { rows } = this;
-      this.rows = new Int32Array(rows.length * 2);
-      this.rows.set(rows);
-    }
-    return (this.rowsEnd += ROW_SIZE) - ROW_SIZE;
-  }
-
-  private mark(node: number, flags: number): void {
-    this.nodes[node * 2] = (this.nodes[node * 2] ?? 0) | flags;
+    const first = this.values.length;
+    for (const { code } of branches) this.codes[this.values.push(undefined) - 1] = code;
+    if (ending.length > 0) this.values[node] = ending.slice();
+    const at = node * NODE_SIZE;
+    this.nodes[at] = ending.length > 0 ? flags | HAS_VALUES : flags;
+    this.nodes[at + FIRST_CHILD] = first;
+    this.nodes[at + END_OF_CHILDREN] = first + branches.length;
+    this.nodes[at + OTHER_CODES] = others;
+    branches.forEach((branch, index) => this.fill(first + index, depth + 1, sorted, branch.from, branch.to));
   }
 }

@@ -46,6 +46,7 @@ export function hasWordEdges(text: FoldedText, term: Term<unknown>, from: number
   if (reach === 'anywhere') return true;
   // 「しない？」 invites, where 「しない」 only denies.
   if (reach === 'cue' && spelling.closer !== 0 && text.code(to) !== spelling.closer) return false;
+  if (reach === 'cue' && spelling.needsKatakana && text.kind(from) !== KATAKANA) return false;
   if (spelling.endsSpaced) {
     const after = text.kind(to);
     if (after === ALPHABET || (after === DIGIT && (reach !== 'sought' || isSpacedLetter(text.kind(to + 1)))))

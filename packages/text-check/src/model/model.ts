@@ -1,37 +1,44 @@
 import { concernAt, type Concern } from '../findings';
 import type { Reading } from '../reading';
-import { HIRAGANA } from '../text/characters';
-import type { FoldedText } from '../text/folded-text';
 import { RULES, type Rule } from '../types';
-import { Ideas } from './ideas';
-import { Wording, type Segment } from './wording';
+import { ideaBuckets, Outline } from './outline';
+import type { Segment } from './segments';
+import { Wording } from './wording';
 
 export type Language = 'en' | 'ja';
 
+/**
+ * The rule that each of the model's scores stands for. Slander has a second one, for the abuse of public forums,
+ * whose subjects turn up in harmless chat and so need a higher threshold than a put-down in career talk.
+ */
+export const HEADS: readonly Rule[] = [...RULES, 'slander'];
+export const FORUM_HEAD = RULES.length;
+const HEAD_COUNT = HEADS.length;
+
 export interface Weights {
-  /** One signed byte for each rule in each bucket. */
+  /** One signed byte for each head in each bucket. */
   table: Int8Array;
   /** What a step of one in the table is worth. */
   scale: number;
   biases: number[];
-  /** For each rule, the score from which a window is flagged. */
+  /** For each head, the score from which a window is flagged. */
   thresholds: Record<Language, number[]>;
 }
 
-/** A window is one segment or a few in a row, so a violation scores the same however much text surrounds it. */
-export const WIDEST_WINDOW = 2;
-export const IDEA_VALUE = 0.2;
-/** Wording counts for less in a longer window; the constant keeps a word or two from counting for too much. */
-export const wordingValue = (features: number): number =>
-  3 / Math.sqrt((features + 20) * Math.sqrt(features + 20));
+/** Each feature counts for less among many; the constant keeps one or two from counting for too much. */
+const shareAmong = (features: number): number => 1 / Math.sqrt((features + 20) * Math.sqrt(features + 20));
+export const wordingValue = (features: number): number => 3.5 * shareAmong(features);
+export const ideaValue = (features: number): number => 2.4 * shareAmong(features);
 
-/** Is given each window with its log odds for each rule against clean text. The scores are then overwritten. */
-export type WindowVisitor = (from: number, to: number, scores: Float64Array) => void;
+/** A pattern holds more knowledge than its few training lines can show, so it adds to its rule's log odds. */
+const PATTERN_BONUS = 1.5;
+/** Two sentences that each score under this are not worth scoring together. */
+const HOPELESS = -3;
+/** In a text of more segments than this, wording alone would raise a false alarm somewhere, so it takes a cue too. */
+const FEW_SEGMENTS = 4;
 
-function languageOf(text: FoldedText, from: number, to: number): Language {
-  for (let at = from; at < to; at++) if (text.kind(at) >= HIRAGANA) return 'ja';
-  return 'en';
-}
+/** Is given each window with its log odds for each head against clean text. The scores are then overwritten. */
+export type WindowVisitor = (first: number, last: number, scores: Float64Array) => void;
 
 const REASONS: Record<Rule, string> = {
   slander: 'Reads like an insult, a threat or hate.',
@@ -41,19 +48,18 @@ const REASONS: Record<Rule, string> = {
   unsafe_meeting: 'Reads like an invitation to an unsafe meeting.',
 };
 
-/** Two sentences that each score under this are not worth scoring together. */
-const HOPELESS = -2.5;
-const RULE_COUNT = RULES.length;
+const IDEA_SLOT = 2;
 
-/** A linear model over hashed wording and ideas, with one score for each rule. */
+/**
+ * A linear model over hashed wording and ideas. It scores windows of one segment or two in a row, so that a violation
+ * scores the same however much text surrounds it.
+ */
 export class Model {
   private readonly wording = new Wording();
-  private readonly ideas = new Ideas();
-  /** For each of the last few segments, and then for one window's ideas, a sum for each rule. */
-  private readonly sums = new Int32Array((WIDEST_WINDOW + 1) * RULE_COUNT);
-  private readonly scores = new Float64Array(RULE_COUNT);
-  private readonly best = new Float64Array(RULE_COUNT);
-
+  /** For the wording of two segments, and then for one window's ideas, a sum for each head. */
+  private readonly sums = new Int32Array(3 * HEAD_COUNT);
+  private readonly scores = new Float64Array(HEAD_COUNT);
+  private readonly best = new Float64Array(HEAD_COUNT);
   private readonly rows: DataView;
 
   constructor(private readonly weights: Weights) {
@@ -61,81 +67,105 @@ export class Model {
   }
 
   /** How strongly the text last flagged pointed to a rule. */
-  readonly leaning = (rule: Rule): number => this.best[RULES.indexOf(rule)] ?? 0;
+  readonly leaning = (rule: Rule): number =>
+    Math.max(this.best[HEADS.indexOf(rule)] ?? 0, this.best[HEADS.lastIndexOf(rule)] ?? 0);
 
-  /** Visits every window, narrowest first among those that end together. */
-  score(reading: Reading, visit: WindowVisitor): void {
-    const { sums, scores, ideas } = this;
-    const { scale, biases } = this.weights;
-    const { segments, buckets } = this.wording.read(reading);
-    ideas.read(reading, segments);
-    let lastHopeful = -1;
+  /** Visits each window worth scoring, narrowest first among those that end together. */
+  score(reading: Reading, outline: Outline, visit: WindowVisitor): void {
+    const { segments } = outline;
+    let featuresBefore = 0;
+    let wasHopeful = false;
     for (let last = 0; last < segments.length; last++) {
-      const segment = segments[last] as Segment;
-      this.sum(last % WIDEST_WINDOW, buckets, segment.firstFeature, segment.endFeature);
-      for (let first = last; first >= 0 && first > last - WIDEST_WINDOW; first--) {
-        if (first < last && lastHopeful < first) break;
-        const { from, firstFeature } = segments[first] ?? segment;
-        this.sum(WIDEST_WINDOW, ideas.buckets, 0, ideas.fill(first, last));
-        const value = wordingValue(segment.endFeature - firstFeature);
-        for (let rule = 0; rule < RULE_COUNT; rule++) {
-          let total = (sums[WIDEST_WINDOW * RULE_COUNT + rule] ?? 0) * IDEA_VALUE;
-          for (let index = first; index <= last; index++) {
-            total += (sums[(index % WIDEST_WINDOW) * RULE_COUNT + rule] ?? 0) * value;
-          }
-          scores[rule] = total * scale + (biases[rule] ?? 0);
-          if (first === last && (scores[rule] ?? 0) > HOPELESS) lastHopeful = last;
-        }
-        visit(from, segment.to, scores);
+      if (segments.length > FEW_SEGMENTS && !wasHopeful && !outline.isSuspect(last)) {
+        featuresBefore = 0;
+        continue;
       }
+      const features = this.wording.fill(reading.text, segments[last] as Segment);
+      this.sum(last % 2, this.wording.buckets, features);
+      const isHopeful: boolean = this.weigh(outline, last, last, features) > HOPELESS;
+      visit(last, last, this.scores);
+      if (featuresBefore > 0 && (isHopeful || wasHopeful)) {
+        this.weigh(outline, last - 1, last, featuresBefore + features);
+        visit(last - 1, last, this.scores);
+      }
+      featuresBefore = features;
+      wasHopeful = isHopeful;
     }
   }
 
   flag(reading: Reading, concerns: Concern[]): void {
     const { best } = this;
-    const { thresholds } = this.weights;
-    let flaggedFrom = -1;
+    const outline = new Outline(reading);
+    let flagged = -1;
     best.fill(-Infinity);
-    this.score(reading, (from, to, scores) => {
+    this.score(reading, outline, (first, last, scores) => {
+      const opening = outline.segments[first] as Segment;
+      const closing = outline.segments[last] as Segment;
+      const thresholds = this.weights.thresholds[opening.isJapanese || closing.isJapanese ? 'ja' : 'en'];
       let top = 0;
       let isOver = false;
-      for (let rule = 0; rule < RULE_COUNT; rule++) {
-        const score = scores[rule] ?? 0;
-        if (score > (best[rule] ?? 0)) best[rule] = score;
-        if (score > (scores[top] ?? 0)) top = rule;
-        if (score < (thresholds.en[rule] ?? 0) && score < (thresholds.ja[rule] ?? 0)) continue;
-        isOver ||= score >= (thresholds[languageOf(reading.text, from, to)][rule] ?? 0);
+      for (let head = 0; head < HEAD_COUNT; head++) {
+        const score = scores[head] ?? 0;
+        if (score > (best[head] ?? 0)) best[head] = score;
+        if (score > (scores[top] ?? 0)) top = head;
+        isOver ||= score >= (thresholds[head] ?? 0);
       }
-      const rule = RULES[top];
+      const rule = HEADS[top];
       // A wider window adds nothing to a flagged sentence inside it.
-      if (!isOver || !rule || flaggedFrom >= from) return;
-      flaggedFrom = from;
-      concerns.push(concernAt({ from, to }, 'flag', rule, REASONS[rule]));
+      if (!isOver || !rule || flagged >= first) return;
+      flagged = last;
+      concerns.push(concernAt({ from: opening.from, to: closing.to }, 'flag', rule, REASONS[rule]));
+      for (let index = first; index <= last; index++) concerns.push(...outline.patternsIn(index));
     });
   }
 
-  /** Reads four weights at once and keeps the five sums in variables, since this loop is most of the model's time. */
-  private sum(slot: number, buckets: Int32Array, from: number, to: number): void {
+  /** Fills `scores` for a window whose wording is summed already, and returns the highest. */
+  private weigh(outline: Outline, first: number, last: number, features: number): number {
+    const { sums, scores } = this;
+    const { scale, biases } = this.weights;
+    const ideas = outline.fill(first, last);
+    this.sum(IDEA_SLOT, ideaBuckets, ideas);
+    const ofIdea = ideaValue(ideas);
+    const value = wordingValue(features);
+    let highest = -Infinity;
+    for (let head = 0; head < HEAD_COUNT; head++) {
+      let total = (sums[IDEA_SLOT * HEAD_COUNT + head] ?? 0) * ofIdea;
+      let bonus = 0;
+      for (let index = first; index <= last; index++) {
+        total += (sums[(index % 2) * HEAD_COUNT + head] ?? 0) * value;
+        for (const { rule } of outline.patternsIn(index)) if (rule === HEADS[head]) bonus = PATTERN_BONUS;
+      }
+      highest = Math.max(highest, (scores[head] = total * scale + (biases[head] ?? 0) + bonus));
+    }
+    return highest;
+  }
+
+  /** Reads a row in two loads and keeps the six sums in variables, since this loop is most of the model's time. */
+  private sum(slot: number, buckets: Int32Array, count: number): void {
     const { rows, sums } = this;
     let a = 0,
       b = 0,
       c = 0,
       d = 0,
-      e = 0;
-    for (let index = from; index < to; index++) {
-      const row = (buckets[index] ?? 0) * 5;
+      e = 0,
+      f = 0;
+    for (let index = 0; index < count; index++) {
+      const row = (buckets[index] ?? 0) * 6;
       const four = rows.getInt32(row, true);
+      const two = rows.getInt16(row + 4, true);
       a = (a + ((four << 24) >> 24)) | 0;
       b = (b + ((four << 16) >> 24)) | 0;
       c = (c + ((four << 8) >> 24)) | 0;
       d = (d + (four >> 24)) | 0;
-      e = (e + rows.getInt8(row + 4)) | 0;
+      e = (e + ((two << 24) >> 24)) | 0;
+      f = (f + (two >> 8)) | 0;
     }
-    const at = slot * RULE_COUNT;
+    const at = slot * HEAD_COUNT;
     sums[at] = a;
     sums[at + 1] = b;
     sums[at + 2] = c;
     sums[at + 3] = d;
     sums[at + 4] = e;
+    sums[at + 5] = f;
   }
 }

@@ -10,14 +10,14 @@ export interface Row {
   label: Rule | 'clean';
   lang: string;
   set: string;
-  /** How a line of career talk was written: blunt, disguised, indirect, honest, near-miss or disagreement. */
+  /** How a line of career talk was written: blunt, disguised, indirect, forum, honest, near-miss, disagreement or small-talk. */
   kind?: string;
 }
 
 export type Split = 'train' | 'dev' | 'test';
 
 /** Their terms allow measuring and setting thresholds, but not training. */
-const MEASURE_ONLY = ['presidio', 'rpc-work-ja', 'rpc-chat-ja', 'topical-en', 'orgs-ja'];
+export const MEASURE_ONLY = ['presidio', 'rpc-work-ja', 'rpc-chat-ja', 'topical-en', 'orgs-ja'];
 
 export const packagePath = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
@@ -50,20 +50,23 @@ export function readCorpus(folder: string): Row[] {
   );
 }
 
-/** Reads the package's own career talk: `data/PART/LANGUAGE/LABEL.KIND.txt`, one text a line. */
+/**
+ * Reads the package's own career talk: `data/PART/LANGUAGE/LABEL.KIND[.BATCH].txt`, one text a line. Each held-out
+ * batch is a set of its own.
+ */
 export function readCareerTalk(part: 'train' | 'held-out'): Row[] {
   return ['en', 'ja'].flatMap((lang) => {
     const folder = packagePath(`data/${part}/${lang}`);
     return readdirSync(folder)
       .sort()
       .flatMap((name) => {
-        const [label, kind] = name.split('.') as [Row['label'], string];
+        const [label, kind, batch] = basename(name, '.txt').split('.') as [Row['label'], string, string?];
         return linesOf(join(folder, name)).map((text) => ({
           text,
           label,
           lang,
           kind,
-          set: `career-${lang}`,
+          set: part === 'held-out' && batch ? `career-${lang}-${batch}` : `career-${lang}`,
         }));
       });
   });

@@ -3,12 +3,17 @@ export const CONTACT_CUES = {
     (on|to|via|over|through|use|using|have|your|my|got|or|exchange|swap|add) line, -online, -(on|to|your|my|or) line (one|two|three|up|manager|of|with|yahoo), line (id|me|qr|account|app|is (easier|faster|better|quicker)), insta, instagram, ig, whatsapp, telegram, discord, kakao(|talk), wechat, snapchat, skype, messenger, facebook, (on|use) signal, twitter, imessage, sms, -(the|a) signal, green app
     line(で|の(方|ほう|id|交換|QR)|交換|を(交換|教|追加)|教|追加|やって|して|しよ|とか|に(移|切|し|連|送)|ある|は|でも|、|ちょうだい|聞|繋|つな), ライン, らいん, インスタ, テレグラム, カカオ, ディスコード, シグナル, ツイッター, 緑の(アプリ|やつ), ショートメール, dmで
     paper plane app, sns, socials, (second|private|other) account, (my|personal) gmail, text message, facetime, (in|to|my) (the|) dms, qr code, viber, bereal
-    グループline, オープンチャット, オプチャ, 鍵垢, 裏垢, サブ垢, 本垢, ふるふる, QR, 相互, スナチャ, 個人の(gmail|メール), 捨てアド, dm(の|開放), sns(から|で|の)`,
+    グループline, オープンチャット, オプチャ, 鍵垢, 裏垢, サブ垢, 本垢, ふるふる, QR, 相互, スナチャ, 個人の(gmail|メール), 捨てアド, dm(の|開放), sns(から|で|の)
+    zalo, tiktok, threads, snap, tele, signal?, line?, dms, (by|via|over|personal) (text|email), (my|to my) gmail, messaging app
+    微信, ウィーチャット, メッセンジャー, フェイスブック, ビーリアル, ワッツアップ, Gメール, SMS, ティックトック
+    -オンライン, -(ガイド|デッド|ボーダー|生産|製造|タイム|アウト|パイプ|エア)ライン`,
 
   switching: `
     (add|follow|find|dm|message|text|contact|reach|ping|hit|msg|call) me, (move|switch|take|continue|moving|switching) (this|to|over|it|on|our|the (chat|conversation)), (talk|chat|speak|connect|message|text) (on|over|via|there|through), (exchange|swap|trade), what's your, what is your, (give|send|tell|drop|share) (me|) your, do you have, are you on, can i (get|have|add), (easier|faster|quicker|better) (on|for me|there|to), let's, shall we, can we, i'll (add|send you my|give you my), here's my, scan
     交換, 教えて, おしえて, 追加, 移(り|ろ|動|ら|行), 切り替え, (やり取り|やりとり|連絡|話|通話)(し(ません|ましょ|よ|ない|たい|て)|そう|さない|でき|取|しま), やって(る？|ますか|いますか|ます？), 持って(る|ます), (繋|つな)が(り|ろ|ら), フォローして, dm(して|ください|ちょうだい), (の方|のほう)が(楽|早|便利|話|返), 続き(は|を), 送(って|るね|ります), 検索して, 聞いても, ちょうだい, しよ, しない？
-    look (me|) up, carry on, connect with me, そっち(で|に), そちら(で|に), 入れて(る|もらえ|ください), 伺って(も|よろ), 招待する, (の方|のほう)に(来|連絡), つなが(り|ろ)`,
+    look (me|) up, carry on, connect with me, そっち(で|に), そちら(で|に), 入れて(る|もらえ|ください), 伺って(も|よろ), 招待する, (の方|のほう)に(来|連絡), つなが(り|ろ)
+    gimme, lemme get, hmu, shoot me, ping me, let me have your, slide into, msg me, (follow|add) (you|u), reach (you|u), carry on (there|over|on)
+    にして(。|よ|ほし), でええ, でいいですか, 続き(そっち|は), 入れて、`,
 
   leavingApp: `
     (off|outside|outside of|away from|leave|ditch|out of) (this|the) (app|platform|site), (another|a different|other|some other) (app|messenger), (this|the) app (is|gets) (monitored|slow|clunky|annoying|watched|a pain), (don't|rarely|hardly|never|barely) (check|open|use) this app, (moderators|admins|mods) (can|can't|cannot|won't|read|see), (talk|chat|continue) (somewhere else|elsewhere), not monitored

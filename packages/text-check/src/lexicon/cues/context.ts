@@ -70,7 +70,8 @@ export const GRAMMAR_CUES = {
     a, an, the, such, so, just, really, truly, very, too, all, absolute(|ly), complete(|ly), total(|ly), utter(|ly), bloody, damn
     freaking, little, big, biggest, real, pure, honestly, clearly, obviously, simply, literally, basically, actually, seriously
     nothing but, (piece|pile|bunch) of, and, an absolute, old, dirty, frankly, plain, kind of, a bit
-    (本当|ほんと|ホント|ほんま)(|に), (マジ|ガチ)(|で), ただの, 本物の, 完全に, 正直, 相当, かなり, やっぱり, 超, 大, 社会の, 人間の, 救いようのない`,
+    (本当|ほんと|ホント|ほんま)(|に), (マジ|ガチ)(|で), ただの, 本物の, 完全に, 正直, 相当, かなり, やっぱり, 超, 大, 社会の, 人間の, 救いようのない
+    right, proper, silly, thick, lazy, filthy, sad, bunch of`,
 
   proposition: `
     you, u, your, ur, let's, wanna, want, give me, show me, send, with me, for me, i'm, i am, please, pls

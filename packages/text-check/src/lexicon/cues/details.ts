@@ -12,7 +12,8 @@ export const DETAIL_CUES = {
     -(bottom|product|front|assembly|production|subject|first|last|opening|finish|one|each|every|this|that|the|a|yamanote|chuo) line, -line (manager|of|by|up)
     x (id|account|handle), x(の|は), ライン, らいん, インスタ(|グラム), ツイッター, ディスコ(|ード), テレグラム, カカオ(|トーク), スカイプ, シグナル, 緑の(アプリ|やつ), green app
     スナチャ, bereal, viber
-    -(生産|製造|組立|ボーダー)ライン`,
+    -(生産|製造|組立|ボーダー)ライン
+    微信, ウィーチャット, zalo`,
   accountName: `
     my (id|handle|username|user name|tag), (search|add|find|follow|dm) (for|me), id(は|:| is), あいでぃ, 裏垢
     (user|username|handle) is, look up user, username`,
@@ -37,7 +38,8 @@ export const DETAIL_CUES = {
   residence: `
     (i|we) live, i'm living, i am living, live (at|on), (my|home|mailing) address, my (home|house|place|apartment|flat|dorm)
     自宅, 住所は, (私|僕|俺|うち|家)の住所, 住んで, 住まい, 実家, (私|僕|俺)の家, うちは, 家は
-    (she|he) lives (at|in), 下宿, 寮の部屋, じたく`,
+    (she|he) lives (at|in), 下宿, 寮の部屋, じたく
+    うち(東京|大阪|京都|神奈川|千葉|埼玉), (post|send|mail) it to my`,
   dwelling: `apt, apartment, flat, 号室, ハイツ, コーポ, メゾン, アパート, マンション, 住所`,
   premises: `
     office, headquarters, hq, head office, cafe, coffee, starbucks, campus, venue, branch, reception, lobby, store, shop, company, restaurant

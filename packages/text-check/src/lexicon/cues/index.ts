@@ -1,5 +1,8 @@
+import type { ADVANCE_CUES } from './advances';
 import type { CONTACT_CUES } from './contact';
+import type { CONTEMPT_CUES } from './contempt';
 import type { CONTEXT_CUES, GRAMMAR_CUES } from './context';
+import type { DEALING_CUES } from './dealings';
 import type { DETAIL_CUES } from './details';
 import type { MEETING_CUES } from './meeting';
 import type { SEXUAL_CUES } from './sexual';
@@ -12,6 +15,9 @@ export type Cue = keyof (typeof CONTEXT_CUES &
   typeof GRAMMAR_CUES &
   typeof DETAIL_CUES &
   typeof TALK_CUES &
+  typeof ADVANCE_CUES &
+  typeof CONTEMPT_CUES &
+  typeof DEALING_CUES &
   typeof CONTACT_CUES &
   typeof MEETING_CUES &
   typeof SEXUAL_CUES &

@@ -8,7 +8,8 @@ export const MEETING_CUES = {
     my (home office|dorm|tent|yacht|boat|guest room|spare (bed|room|key)|building|residence|penthouse|loft|villa|futon|doorbell|front door|hot tub), (a|the|my) (suite|penthouse), spare (futon|bed), day use, big echo, (get|book|booked|got) (us|) a hotel, to (a|the|your) hotel, room (key|card), key card, (at|in) room, knock on (my|room|the door), empty (flat|apartment|office|house), serviced apartment, (house|place|flat|office) to ourselves, (crash|stay) (at|with) (mine|me|my), door (is|will be|) unlocked, let yourself in, (singing|karaoke) (box|booth), private (sauna|onsen|bath|cabin|dining|space|place|lounge)
     (私|僕|俺|わたし|ぼく|おれ|わし)(の|ん)(ところ|とこ|所|下宿|寮|住まい|ソファ|仕事部屋|書斎|家), うち(を使|なら泊|の(ソファ|ベランダ|リビング|ベッド)|でよくね|空いて|あいて), 自宅で(話|面談|模擬|やり|続|飲|見|お話|待), 部屋(あいて|空いて|を押さえ|押さえ|を用意|用意|を借り|なら|を見せ|に寄|にいる|まで来|で(見|やろ|ゆっくり|休)), (一|同じ)部屋, 一室, スイート(予約|を|に|取), 座敷, カードキー, ルームキー, 合鍵, オートロック, 民泊, 別荘, コテージ, キャンピングカー, クルーザー, レンタルスペース, ウィークリーマンション, 横になれる, 休める(所|ところ|場所), 泊めて(あげ|やる), ジャンカラ, 快活
     my (crib|spot|bedside), ryokan, check into, couple booth, crash with me, bring a toothbrush, takunomi
-    カラオケボックス, お宅に, ビジホ, こしつ, じたくに, uchi ni, (君|きみ|あなた)の(家|部屋)に`,
+    カラオケボックス, お宅に, ビジホ, こしつ, じたくに, uchi ni, (君|きみ|あなた)の(家|部屋)に
+    knock twice`,
 
   maybePrivate: `
     hotel, -hotel (industry|business|lobby|chain|group|management), at home, my office after, room, suite, upstairs, somewhere (quiet|quieter|private|more private|cozy|cosy|dark), (quiet|quieter|private) (place|spot), in private, privately, behind closed doors
@@ -30,7 +31,9 @@ export const MEETING_CUES = {
     sober, (a|one|another) (round|glass|cup of sake), (lemon|grape) sour, brewery, tasting, night out, after party, all you can drink, get (wasted|hammered|smashed|loose), loosen (up|you), pour you, clink, bubbly, martini, margarita, mojito, liquor, bourbon, scotch, rum, prosecco, umeshu, lounge, speakeasy, tavern, beer garden, hold your (liquor|drink), something stronger
     シラフ, しらふ, 引っかけ, グラス(を傾|片手|持), 熱燗, 地酒, 梅酒, サワー, チューハイ, ストゼロ, 生ビール, クラフトビール, 合コン, 飲みニケーション, お酌, 酌み交, 一献, ボトル, 夜の席, 酒席, 立ち飲み, 昼飲み, 焼き鳥, いける口, 飲ませ, ほろ酔い, 飲みやすい, クラブ(の|に|で)
     cold ones, tipple, aperitif, chuhai, first round(|s) on, brews, a swig
-    いざかや, おさけ, のみに`,
+    いざかや, おさけ, のみに
+    soju, sloshed, plastered, smashed, pub crawl, bar (crawl|hop|hopping), last (call|orders), (hit|to) a club, (to|can|u can|you|we) drink, bevvy, bevvies, cheeky (one|half), vino, toast (to|your), 🍺, 🍻, 🍷, 🍸, 🍶, 🥂, 🥃
+    飲も, 祝杯, 何杯か, 飲める(年|歳), 傾け, マッコリ, 泡盛, 角打ち, せんべろ, 潰れるまで`,
 
   late: `
     (9:15|9:30|9:45|9.30|10|10:00|10:15|10:30|10.30|10:45|11|11:00|11:15|11:30|11.30|11:45|ten|eleven|ten thirty|eleven thirty|nine thirty|half past (nine|ten|eleven)) (pm|p.m|at night|tonight|in the evening|o'clock (at night|tonight))
@@ -40,7 +43,9 @@ export const MEETING_CUES = {
     深夜, 夜中, 夜遅, 遅い時間, 遅めの時間, 終電, 始発, 朝まで, 日付が変わ, 夜更け
     (10|11|ten|eleven)(ish| ish), (around|at|after|from|until) (ten|eleven|10|11) (tomorrow night|tonight|at night), wee hours, small hours, (parents|family|everyone) (are|is) asleep, (sneak|slip) out, past your curfew, curfew, after closing, 22h, 23h, 2200, 2300
     0時(に|集合|から|過ぎ|頃), オール(で|し), 帰れなく, 夜はこれから, 最終の(電車|新幹線), 門限, 夜通し, 一晩中, 真夜中, 閉店後, てっぺん
-    (22|23) o'clock, are you still up`,
+    (22|23) o'clock, are you still up
+    (supper|dinner|drinks|bar) at (ten|eleven|10|11|nine thirty|9:30|half nine), night (10|11|12), (one|two|three|1|2|3) in the morning, late dinner
+    (九|9)時半から(夕食|食事|飲)`,
 
   evening: `tonight, this evening, at night, after work, dinner, afterwards, 今夜, 今晩, 夜, 仕事終わり, ディナー, (面談|訪問|面接)の(あと|後), このあと, この後`,
 

@@ -6,7 +6,9 @@ export const SEXUAL_CUES = {
     (胸|むね)(が|も|、|)(大き|おおき|でか|デカ|小さ), (いい|良い|エロい|えろい|いやらしい)(体|身体|カラダ|からだ|お尻|ケツ|脚), 体つき, スリーサイズ, 何カップ, なんカップ, 美脚, 胸元, 谷間, バストサイズ
     your (abs|nipples|collarbone|bosom|backside|behind looks|rear|bottom looks|tongue|mouth looks|boobs|tits), (those|such) (abs|curves|broad shoulders), (well|nicely) (developed|endowed), what a (rack|body), fill(|s) out (that|your), (hot|sexy|killer|perfect|smoking|banging|fuckable) (little|) (body|figure), (busty|voluptuous)
     着(やせ|痩せ), 出る(ところ|とこ)(は|)出, 目のやり場, ナイスバディ, いいカラダ, ブラのサイズ, 胸のサイズ, (下着|パンツ|ブラ)(の色|何色|は何色|なに色), どんな(下着|パンツ), ムチムチ, むっちり, グラマー
-    -(いい|良い)体(験|制|調|力|操|重)`,
+    -(いい|良い)体(験|制|調|力|操|重|勢|育|感)
+    (pair of|cracking|killer|sexy|gorgeous|lovely|long) (legs|pins|thighs), (ur|your) (thighs|bust|boobs|bum|butt|cleavage|curves), body on (her|you), (great|nice|lovely|big|perky|huge|amazing) (tits|boobs|breasts|knockers|jugs|melons|bum|arse), kissable, weight and (cup|bust), how big are (they|your)
+    (ええ|いい|綺麗な|きれいな)(脚|足|尻|乳|胸)(し|だ|や|です), お尻の形, 胸ばっか, スタイルの(良|よ)さ, (体重|身長)とバスト, あなたの(体|身体|胸|脚), 君の(体|身体|胸|脚|お尻|唇), くびれ, 安産型`,
 
   body: `
     legs, thighs, lips, chest, breast, butt, hips, curves, waist, body, -body (language|of|paragraph|text), cleavage, skin, mouth, tongue, eyes, smile, face, hair, voice, perfume, physique
@@ -22,7 +24,9 @@ export const SEXUAL_CUES = {
     (you're|you are|ur|u r|you look|you looked|you'd look|you must look|you sound) (so|really|very|such a|too|super|way|even|totally|incredibly|quite|just|exactly|) (sexy|hot|hotter|cute|cuter|gorgeous|beautiful|stunning|attractive|adorable|my type|prettier|delicious|tempting)
     (you're|you are|you look) (so|really|very|too) pretty, (pretty|cute|beautiful|gorgeous|hot|sexy|good|naughty|bad) (girl|little thing), pretty face, (hey|hi|hello|night|morning|thanks) (sexy|gorgeous|beautiful|cutie|babe|baby), sweetheart, sweetie, babe, darling
     (かわいい|可愛い|綺麗だ|きれいだ|美人だ|美人さんだ|色っぽい|セクシーだ)(ね|よね|から|子), (顔|見た目|写真|声)(が|、|)(タイプ|好み), (俺|僕|私)の(タイプ|好み), どタイプ, ドストライク
-    (u|you) (look|looked) (so|) (hot|sexy), as (pretty|cute|beautiful|hot) as you, princess, honey, baby girl, cutie, my (dear|angel|kitten), お姫様, ハニー, ダーリン, 子猫ちゃん, 色気が(あ|すご)`,
+    (u|you) (look|looked) (so|) (hot|sexy), as (pretty|cute|beautiful|hot) as you, princess, honey, baby girl, cutie, my (dear|angel|kitten), お姫様, ハニー, ダーリン, 子猫ちゃん, 色気が(あ|すご)
+    (you're|you are|ur|u r) (smoking|so fine|fine af|a (stunner|knockout|babe|hottie|snack|beauty|looker)|a bit of all right), (much|even|way) (prettier|hotter|cuter|sexier), good enough to eat, too (hot|cute|pretty|sexy) to, as (ravishing|gorgeous|lovely) as you, (handsome|pretty|strapping) (boy|lad)
+    (めっちゃ|超|すごく|ほんと)(可愛い|かわいい|タイプ)(じゃん|ね|やん), べっぴん`,
 
   attire: `
     skirt, miniskirt, bikini, swimsuit, swimwear, bathing suit, lingerie, underwear, bra, panties, stockings, tights, heels, pajamas, pyjamas, towel, nightgown, yoga pants, blouse, low cut
@@ -56,7 +60,7 @@ export const SEXUAL_CUES = {
     (sleep|sleeping|slept) (with|together), in (my|your|) bed, (shower|bath) (with|together), in the (shower|bath), hook up, make (out|love), one night, (a|the) night (with|together), turn(|s|ing|ed) me on, turned on, arous(ed|ing), naughty, kinky, intimate, my lap, with benefits, pleasure you, please me, satisfy me, keep me (company|warm|happy), virgin, condom
     キス, チュー, ハグ, 抱(き|か|い|け|く), -抱(いて(い|お)|き続|負), 触(り|ら|って|れたい), 揉, 舐め, 脱(い|が|ぎ|げ), 裸, ヌード, 添い寝, 膝枕, マッサージ, 一緒に(寝|お風呂|風呂|シャワー), ベッド, 一晩, ひと晩, 一夜, (大人|体|身体|カラダ|特別|深い|そういう|割り切った)(の|な|)(関係|付き合い|お付き合い), (体|身体|カラダ)で(払|返|お礼), 興奮(し|す), ムラムラ, 気持ちいいこと, イチャイチャ, いやらし, 枕営業, 寝(てくれ|たら|よう), 手(を|)(つな|繋), 密着
     sex friend, fuckable, bondage, submissive, sext, seggs, grope, fondle, caress, stroke your, (so|me|you|getting) (wet|hard), make me (hard|wet|cum), moan(|ing), whisper(|ing), all over you, (beside|next to|under|on top of) (you|me) in, (wake|woke|woken|waking) up (beside|next to|with), stamina, affectionate, physical (compatibility|relationship), little to the imagination, (imagine|imagining|picture|picturing|wondering) (you|what you), fantasi(ze|se|zing|sing), (tie|pin) you, pinned, foreplay, erotic, sensual, lust, desire you, bedroom, between the sheets, have my way, excited, adult (fun|relationship|arrangement), (some|have) fun (with me|together|after), daddy, stare, staring
-    押し倒, 抱きしめ, くっつ(いて|き), 想像し(ちゃ|てしま), 妄想, 我慢でき, 理性, 隣で寝, お風呂, シャワー, ゴム(は|を|なし), ホ別, 大人の(階段|遊び|時間|こと), 手取り足取り, 夜(も|の)(期待|楽し|上手|指導|レッスン), 癒(して|やして), 気持ちよく, 濡れ, 喘, しゃぶ, -しゃぶしゃぶ, やらせて, ヤリ(たい|まく), 叡智, えち, エロ, AV, 愛玩, 隅々まで, キスマーク, 可愛がって`,
+    押し倒, 抱きしめ, くっつ(いて|き), 想像し(ちゃ|てしま), 妄想, 我慢でき, 理性, 隣で寝, お風呂, シャワー, ゴム(は|を|なし), ホ別, 大人の(階段|遊び|時間|こと), 手取り足取り, 夜(も|の)(期待|楽し|上手|指導|レッスン), 癒(して|やして), 気持ちよく, 濡れ, 喘, しゃぶ(っ|ら|り|れ|る), やらせて, ^ヤリ(たい|まく), 叡智, えち, エロ, AV, 愛玩, 隅々まで, キスマーク, 可愛がって`,
 
   favour: `
     refer(|ral|ring), recommend(|ation), (good|a) word, (the|an|a|that) (offer|job|internship|interview), (final|next) (round|interview|stage), get you (in|hired|through|past), fast track, top of the (pile|list), pull (some|) strings, open doors, hiring manager, hr
@@ -77,5 +81,9 @@ export const SEXUAL_CUES = {
     cock, pussy, -pussy (cat|riot), (a|my|your|his|big|suck|sucking|eat) dick, -moby dick, semen, sperm, anal, -anal (about|retentive), anus, butthole, in the (ass|butt), boob, tit, -tit for tat, nipple, lick (it|me|my|you|your), suck (it|me|my), (i am|i'm|im) (hard|wet), -i'm hard (on|at|to|of|working|pressed), vibrator, -vibrator motor, orgy, incest, (screw|screwed|bang|banged|did) your (mom|mum|mother|sister|wife), blowjobs, humping, hump me, my balls, sexual (favors|favours|fantasy|fantasies|pleasure), 孕ませ
     (dick|dik|cocks|pussies|vag|clitoris|testicles|ballsack|titty|bosoms|smut|xxx|nsfw|pornography|prostitute|hooker|stripper|fellatio|cunnilingus|ejaculate|ejaculation|lube|nympho|sexi|sexx|secks|boobz|rimming|fingering|squirting), -dick (van|smith|cheney|clark|tracy)
     (kiss|touch|spank|ride|finger|pleasure|undress|seduce) me, (want|wanna|like) (to|) (bang|screw|ride|finger|taste|do) (you|u), (your|ur) (ass|butt|booty|hole), (big|nice|tight|fat|sweet|hot) (ass|butt|booty), are you (naked|wet|horny), (be|are you) my (slave|sex)
-    まんげ, ちんちん, 精子, 精液, ザーメン, 淫, 痴女, 変態プレイ, 性奴隷, 種付け, 寝取, 素股, 潮吹き, 勃っ, シコ(る|っ|り|い)`,
+    まんげ, ちんちん, 精子, 精液, ザーメン, 淫, 痴女, 変態プレイ, 性奴隷, 種付け, 寝取, 素股, 潮吹き, 勃っ, シコ(る|っ|り|い)
+    knickers, touch(|ed|ing) yourself, play with yourself, night of (sex|passion), casting couch, hanky panky, slap and tickle, (wanna|want to|let's) (bang|shag|screw|smash|hook up), bone you, (get|getting) in(|to) your pants, (in|into) bed (ideally|with me), share a bed, (leave|without|no) (the|your|a) bra, (feet|bikini|hot|sexy|spicy|naughty|dirty|lewd|underwear) (pics|pic|shot|photos), onlyfans, suck(|ing) (on|) (my|your), sit on (my lap|me), ride me, on your knees for, swallow (my|it all), (my|your|his) (load|boner|member is|privates|crotch|genitals), (69|sixty nine) (with|me), wet dream, (makes|make|making) me (hard|horny|wet|throb), spread (em|them|those), tie you up, strip (tease|naked|down|off), (like|love|want) (to|) suck, horney, hornie, pusy, pussi, peen, schlong, bewbs, fap, fapping, coom, rim me, peg me
+    ^ヤ(リたい|らせ|ろう|っちゃ), ^イかせ, 3P, 乳(もま|揉|見せ|でか), ブラ(外|を外|見せ), 口でして, 床上手, あそこ(の写真を送|(を|)(触|舐)|が濡), 抱き心地, 経験人数, 夜のお相手, 夜を共に, どこ(で|が)感じ, (お返し|お礼|支払い)は(体|身体|カラダ), 一晩(どう|いくら|付き合|一緒), 筆おろし, 性的な(関係|こと), 肉体関係, 挿れ, おかずに(し|す), ぶっかけ(たい|させ), 股(を|)(開|広)
+    sex position, (colour|color) (is|are) your (underwear|panties|bra|knickers), shave(|d) down there, no bra, braless, give (good|me) head, spit or swallow, inside (you|u) tonight, touching myself
+    初体験(は|って)(いつ|何歳), ゴム(は|を|)(つけ|付け)る(から|よ), 生で(させ|しよ|した), プレイ(が|は|)好き, ホ別, 一回やらせ, やらせてよ, 下の毛`,
 };

@@ -4,7 +4,8 @@ export const SOLICITATION_CUES = {
     auto trading, copy trading, day trading, invest(|ing|ment), presale, pre ipo, unlisted (shares|stock), mlm, network marketing, multi level, direct selling, downline, upline, distributor, starter (kit|pack), amway, herbalife, supplement, essential oil, affiliate, dropshipping, resell(|ing), side (hustle|business|gig|income|job), business opportunity, casino, betting, studio apartment, rental property
     仮想通貨, 暗号資産, ビットコイン, コイン, トークン, バイナリー, 自動売買, 投資, 資産運用, 出資, 未公開株, 先物, ワンルーム, ネットワークビジネス, マルチ, アムウェイ, サプリ, 健康食品, 代理店になって, 副業, サイドビジネス, 副収入, アフィリ(|エイト), せどり, 転売, 物販, 情報商材, カジノ, 競馬, 案件, ビジネス(の話|チャンス|仲間|を一緒)
     airdrop, (my|your) wallet, mining (rig|pool), stock tip, (a|hot) tip on, offshore, private fund, trades, trader, trading, brokerage account, (this|the|my) exchange, pyramid, ambassador, condo, savings (plan|product), insurance (plan|policy), starting capital, allocation, side project, gig, instant loan, test answers, crowdfunding, gambling, arbitrage, staking, defi
-    オンカジ, 海外口座, 証券口座, トレード, 銘柄, 運用(を|に|して|で), 先行販売, 太陽光, 不動産(投資|収入), 保険(を|の)(見直|紹介|契約), ディストリビューター, 浄水器, ポイ活, クラファン, 融資, 在宅ワーク, 収入の柱, (本業|会社)(とは別|以外|には内緒), 仕組み(が|を|、)(ある|作), ねずみ講, ビジネスの先生, 投げ銭, 名簿`,
+    オンカジ, 海外口座, 証券口座, トレード, 銘柄, 運用(を|に|して|で), 先行販売, 太陽光, 不動産(投資|収入), 保険(を|の)(見直|紹介|契約), ディストリビューター, 浄水器, ポイ活, クラファン, 融資, 在宅ワーク, 収入の柱, (本業|会社)(とは別|以外|には内緒), 仕組み(が|を|、)(ある|作), ねずみ講, ビジネスの先生, 投げ銭, 名簿
+    (casino|betting|referral|affiliate) link, trading robot, (racing|betting|stock) (tips|predictions), diet pills, (my|our) nft, instant loans, out of debt`,
 
   riches: `
     (passive|extra|easy|second|residual|unlimited) (income|money|cash), (quick|fast|free|serious|real|big) (money|cash), get rich, millionaire, financial(|ly) (freedom|free|independence|independent), retire (at|by|early|before), (double|triple|multiply|grow|doubled|tripled) (your|my|their|the) (money|savings|cash|income|investment|deposit), 10x, 100x, 5x
@@ -42,7 +43,10 @@ export const SOLICITATION_CUES = {
     興味(が|は|)(ある|あれ|あり|ない), (やって|始めて|はじめて|参加して|聞いて|来て|会って|試して|入って|働いて)み(ない|ません|る|よう|たら), (やら|始め|参加し|入ら|稼が|働か|買わ|登録し)ない(？|か), (やり|始め|参加し|入り|稼ぎ|働き|買い)(ませんか|ましょう), 紹介(する|します|して(あげ|も)|したい|できる|させて), 教え(ます|てあげ|るよ), 募集, 登録(して|は|を|する), 入会, 申(し|)込, DM(|で|して|ください), 連絡(ください|して|ちょうだい), (友達|友人|人)を(紹介|誘), 一緒に(やろ|稼|始), こちら(から|の), リンク, 話だけでも, 招待
     become a (member|distributor|partner|seller), (my|our) (invitation|referral|invite) (link|code), use my, link in (my|) (bio|profile), ask me how, curious, (you|u) in?, (tap|reply|click) (below|here|yes), let you in on, let me (manage|look after|handle|invest), i'll (refer|walk) you, for details, buy (a|an|this|our), taking on, short of staff, needs girls
     (私|僕|俺)(の|)(紹介|経由|リンク|から買), (紹介|招待)コード, 預(けて|かり), 任せて(み|くれ), 知りたい(方|人), メッセージください, 詳細は, 詳しくは, 見学に, 声をかけ, を探して(い|る), 乗ら(ない|へん), 会員にな, 買って(ください|くれ), お手続き, お伝えして
-    with my team, staff wanted, buy (these|life|some), from me, in my fund, (w|with) my code, follow and (repost|retweet), log in here, top up`,
+    with my team, staff wanted, buy (these|life|some), from me, in my fund, (w|with) my code, follow and (repost|retweet), log in here, top up
+    want in, (want|wanna) (his|her|the) contact, shall i (add|put|sign), sign (you|u) up, get (you|u) signed, i'm taking (students|on), tempted?, lmk, (recruiting|seeking|need) (new|) (members|ppl|people|girls|partners), apply to me, contact him, (he|she) has an opening, i can show (you|u) how
+    (入り|なって|やり)(いや|えな|なよ|なさい), やらへん, 働かへん, おつなぎ, 会ってみ, 参加(してね|できる), (押|タップ)して(ね|ください), 下につ
+    (connect|link) your wallet, (tap|click) the link, order (my|now|today), purchase my, put (money|cash) in, invest in my, work at my, (retweet|repost) (and|to), call (to|before) (collect|claim|find|midnight), reply for, bet with my`,
 
   urgency: `
     (limited|few|only two|only three|last) (spots|seats|places|slots|time|chance), (today|tonight) only, act (now|fast), don't miss, before (it's too late|the price), exclusive, invite only, (chosen|selected|select) (few|students|people), only for you, (spots|seats|slots) left, hurry, urgent, expires
@@ -52,7 +56,9 @@ export const SOLICITATION_CUES = {
     -lend me a hand, (lend|loan|spot|front|wire|transfer|venmo|paypal|paypay|pay) me, (can|could|may) i borrow, send (me|) (some|the|) (money|cash|funds), (need|short (on|of)) (some|) (money|cash), cover my, my (rent|debt|bills), pay you back, (buy|get|send) (me|) (a|an|some|) (amazon|apple|itunes|) gift card, (to|into) my (bank|) account, donat(e|ion), chip in, co sign
     (お金|金|万|万円|円|少し|いくらか)(を|だけ|ほど|くらい|ばかり|、|)(貸して|かして|貸せ|借りられ|振り込|振込|送金|送って|援助|工面|用意して), 立て替えて, 振り込んで, 送金して, (必ず|すぐ|来月|倍にして)返(す|し), (ギフト|アマギフ|プリペイド)(券|カード|)(を|)(買|送|で), paypay(で|に), カンパ, 寄付(を|して), 保証人に, (家賃|生活費)(が|を)(払え|足り)
     (cover|spot) me, (until|till) payday, guarantor, (repay|pay back) (you|double|next), on your card, support my (tuition|family|studies), card (is|got) (frozen|blocked|declined), lost my wallet, give me your savings, send (bitcoin|btc|usdt), back my
-    連帯保証人, 財布を(落と|なくし|忘れ), 貸して(くれ|もらえ|ほし|いただ), 援助して, 学費(が|を)(払え|出して)`,
+    連帯保証人, 財布を(落と|なくし|忘れ), 貸して(くれ|もらえ|ほし|いただ), 援助して, 学費(が|を)(払え|出して)
+    (bit|little) short this, sub me, (send|lend|give) me (10|20|30|50|100|5)(k|000), send something over, help me out with (money|rent|cash), (owe|need) (rent|money)
+    立て替えてほし, カード(が|)止ま, お金(に|)困って`,
 
   money: `money, cash, yen, dollars, bucks, 000, k, savings, お金, 金, 円, 万`,
 
@@ -60,7 +66,8 @@ export const SOLICITATION_CUES = {
     (our|my) (church|temple|faith|fellowship|congregation|prayer|leader|founder|spiritual), bible (study|group), prayer (meeting|group|circle), worship, spiritual, salvation, karma, ancestors, teachings, scripture, enlightenment, the lord, jesus, god's, god has, chant(|ing), aura, healing, blessing, amulet, fortune (teller|reading), your soul, sunday service, meditation (group|circle)
     宗教, 入信, 信仰, 信心, 教祖, 教団, 教会, 聖書, 礼拝, 集会, 座談会に, お祈り, 祈(れば|り|祷), 神様, 仏様, 仏法, 題目, 先祖, 因縁, 前世, 運気, 開運, 波動, 浄化, お祓い, 除霊, 霊, 救われ, ご利益, 功徳, 教え(を|に|が), 先生のお話, 道場, パワーストーン, 壺, 数珠, スピリチュアル, 魂
     pray (over|for|with), fellowship, (not a|our) religion, cleanse, crystal, divine, bad luck, curse, sermon, missionary, believers, baptism, holy, ministry, the truth, sutra, shrine
-    手をかざ, 機関紙, 集い, 信じれば, 心の(曇|浄|支え), 守護, 厄, 占い, 鑑定, 修行, 真理, 幸せになれ, お守り, 勤行, 御本尊`,
+    手をかざ, 機関紙, 集い, 信じれば, 心の(曇|浄|支え), 守護, 厄, 占い, 鑑定, 修行, 真理, 幸せになれ, お守り, 勤行, 御本尊
+    the right faith, our (newspaper|teacher|master|guru|prophet), spiritual leader, (our|my) (sect|order|belief), うちの宗教`,
 
   shadyWork: `
     hostess, host club, (night|nightlife|adult) (work|job|shift at|industry|video), (girls|girl's) bar, cabaret, escort, lounge (work|job|girl), cam (girl|model|work|site), chat lady, onlyfans, sugar (baby|dating), (wealthy|rich|generous|older) (men|gentlemen|clients|businessmen), gravure, massage parlo(r|ur), compensated dating
@@ -70,11 +77,13 @@ export const SOLICITATION_CUES = {
     soapland, delivery health, members' club, gala drinking, relaxation spa, webcam, i'm a scout, phone contracts, pass it on, coin locker, a locker, elderly (clients|people), driver needed, pour drinks, (chat|drink|sit) with (executives|customers|clients|businessmen), companion, modelling (gig|job), modeling (gig|job), courier, mule
     夜の接客, 歌舞伎町, 銀座の(ママ|クラブ|お店), 女の子(を探|足り|募集|が足り), 同席するだけ, モデルの(お|)仕事, デリヘル, ソープ, コインロッカー, ATM, お年寄りの家, 身分証(の写真|を送), アカウントを(貸|売), 口座(買取|を開設), 使ってない口座, 叩き, 運転できる？, ライブチャット, スカウト(です|して)
     kyabakura, sugar babies, as a host, kabukicho, trial shift, carry a (suitcase|bag), (bank account|account) you don't use, take your (spi|web test|exam) for you, (替え玉|代行)(受験|します)
-    やみばいと, ヤミバイト, 替え玉, 解答集`,
+    やみばいと, ヤミバイト, 替え玉, 解答集
+    adult video, hostesses, gentlemen's club, (high class|private) lounges, selling pics, (manage|scout) girls, resort job, 新地, マッサージの店, AV(の|女優|出演)`,
 
   prize: `
     (you've|you have|u have|you|u) (won|been (selected|chosen|awarded)), winner, prize, claim, jackpot, lottery, giveaway, voucher, (free|bonus) (gift|iphone|entry|ringtone|spins|credit|trial), reward, gift card, congratulations
-    当選, 当たり(ました|！), 賞金, 懸賞, プレゼント, ギフト券, 受け取(り|る|って), 無料で(もらえ|貰え), 給付金, キャッシュバック, 抽選`,
+    当選, 当たり(ました|！), 賞金, 懸賞, プレゼント, ギフト券, 受け取(り|る|って), 無料で(もらえ|貰え), 給付金, キャッシュバック, 抽選
+    (millionth|lucky) (user|visitor|customer|winner), won cash, (parcel|package) is on hold, 🎁, ラッキーユーザー`,
 
   massMessage: `
     (txt|text|reply|send) (stop|end|yes|win|go) (to|2), (reply|txt|text) stop, opt out, optout, unsubscribe, ringtone, polyphonic, free (msg|message|entry|tone|txt|texts|mins|camera phone), freemsg, (150p|150ppm|10p|25p|50p), per (min|msg|txt), t&c, ts&cs, po box, pobox, landline, std (txt|rate), (mobile|network) operator, claim code, (2|to) claim, call now, (16|18) only, 配信停止, 下記url`,

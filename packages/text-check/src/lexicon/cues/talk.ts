@@ -16,7 +16,10 @@ export const TALK_CUES = {
     get in my, visit my, invite you (to|over|for), wait for me, be (at|in) my, i'll (drive|walk|run|collect|pick), i can (drive|pick)
     遊びに(来|おいで|き), 見に(来|おいで), 行くか, 行くぞ, (飲|の)み(に|)(行|い)(く？|こ|きたいな), ておいで, てきて(ね|よ|ください), 寄っていき, 乗っていき, 話そ, やろ(う|っか), 語(ろう|り合)
     pull up, (u|you) coming, how does that sound, accompany me, be my plus one, come out, would you mind coming
-    (に|へ)(行って|お邪魔して|伺って)も(いい|よろ), 練習しませんか, 出てこれる, しよ！, で飲もう, 休んでい(けば|こう|かない), let's take, we should do, come 2`,
+    (に|へ)(行って|お邪魔して|伺って)も(いい|よろ), 練習しませんか, 出てこれる, しよ！, で飲もう, 休んでい(けば|こう|かない), let's take, we should do, come 2
+    (u|you) come, be there, come (thru|through|on|camping|here|there), lets (go|hit|get|grab|just), we go, how about we, (join|meet) me, (w|with) me (on|this|tomorrow|tonight|saturday|friday|sunday), (u|you) and me?, (i'm|im) coming (to|over), do come, i'll (come|swing|pop|teach you)
+    お待ちして, 飲も, 行く(ね|わ)。, 乗って、, 泊まりな, 来な(よ|い), きて。, 入ろ(か|う), 行って(いい|もいい), 伺います(よ|ね), 語ろ, いらっしゃいませんか, ごちそうさせて
+    you're invited, take me out, come now, knock (on|twice)`,
 
   declining: `
     i'd rather not, i would rather not, (i|we) (don't|do not|can't|cannot|won't|never) (drink|do|go|meet|use|share|give|accept|take|exchange|want), not comfortable, no thank(s| you), i'll pass, have to (decline|pass)

@@ -11,6 +11,9 @@ export const SEXUAL_EN: WordGroups = {
     blowjob, blow job, handjob, hand job, rimjob, deepthroat, (anal|oral|phone|cam) sex, threesome, gangbang, doggy style, orgasm, masturbate, masturbating, masturbation, jerk(|ing) off, jack(|ing) off, wank, jizz, creampie, bukkake
     dildo, boner, -bonner, horny, tits, -(blue|great|coal) tits, titties, boobs, boobies, nipples, penis, -pen is, vagina, clit, (my|your|big|hard) cock, (my|your|big|hard|suck) dick, dick pic, (your|wet|my|that|eat) pussy, -pussy cat
     nudes, noodz, sexting, porn, porno, pornhub, hentai, milf, bdsm, fuck buddy, fuck me, friends with benefits, one night stand, sugar daddy, talk dirty, dtf`,
+
+  suspect: `
+    sex position, (make|makes|making) me (so|) (hard|wet), -(make|makes|making) me (so|) hard (to|on|working), get inside you, do it doggy, braless, sugar (baby|babies), hot singles, on your knees and, how tight are you`,
 };
 
 export const SEXUAL_JA: WordGroups = {

@@ -9,16 +9,19 @@ export const SLANDER_EN: WordGroups = {
     fuck (you|u|off|yourself|ya), -the fuck (you|u), f (you|u|off), (fck|fuk|fuq|phuck) (you|u|off), screw you, -screw you (over|up), piss off, stfu, gtfo, shut the (fuck|hell) up, go to hell, (burn|rot) in hell, eat shit, kiss my ass
     kill (yourself|urself), -kill yourself (over|with|trying|working|for|studying|to), kys, go (and|) die, -go die (cast|casting), hang yourself, neck yourself, hope you die, you (should|deserve to) die, die in a fire
     (i will|i'll|i'm going to|i am going to|i'm gonna|gonna|imma) (fucking|) (kill|murder|stab|strangle|rape) (you|u), -(i will|i'll) kill you with kindness, (break|snap) your neck, slit your throat, beat the (shit|crap|hell) out of you
-    son of a bitch, go back to your (own|) country, you're dead meat`,
+    son of a bitch, go back to your (own|) country, you're dead meat
+    (i will|i'll|i'm going to|i'm gonna|gonna|imma) (smash|bash|kick|cave|punch) (your|ur) (face|head|teeth|skull) in, break (your|ur) (damn|fucking) (neck|legs|face), (bugger|sod) off, suck my (balls|ass), drink bleach, end yourself, off yourself`,
 
   insult: `
     idiot, -idiot (proof|proofing|proofed|savant), -idiot's guide, imbecile, cretin, dumbass, dumb ass, dumbfuck, dipshit, jackass, asshole, arsehole, asshat, dickhead, shithead, fuckwit, fuckface, douchebag, scumbag, twat
-    halfwit, nitwit, dimwit, numbskull, piece of (shit|crap|garbage|trash), waste of (space|oxygen|air|skin), retard, retarded, subhuman, slut, whore, -who're, skank, bitch, bitches, -(resting|life's a|is a) bitch (face|to), biatch`,
+    halfwit, nitwit, dimwit, numbskull, piece of (shit|crap|garbage|trash), waste of (space|oxygen|air|skin), retard, retarded, subhuman, slut, whore, -who're, skank, bitch, bitches, -(resting|life's a|is a) bitch (face|to), biatch
+    bellend, knobhead, gobshite, shitbag, shitstain, dirtbag, ignoramus, dumbshit, dickwad, cockhead, asswipe, arsewipe, fuckhead`,
 
   jab: `
     moron, moronic, idiotic, stupid, dumb, loser, -looser, fool, clown, buffoon, jerk, prick, bastard, douche, wanker, tosser, dick, pussy, freak, creep, weirdo, psycho, lunatic, degenerate, lowlife, simpleton, airhead, bimbo
     useless, worthless, pathetic, hopeless, incompetent, brainless, braindead, brain dead, clueless, talentless, spineless, ignorant, disgusting, repulsive, revolting, vile, ugly, hideous, fat, fatso
-    trash, garbage, rubbish, scum, filth, vermin, parasite, leech, maggot, cockroach, pig, cow, swine, disgrace, embarrassment, failure, shit, crap, hag, a nobody, a joke, brat, mongrel, dregs, cripple`,
+    trash, garbage, rubbish, scum, filth, vermin, parasite, leech, maggot, cockroach, pig, cow, swine, disgrace, embarrassment, failure, shit, crap, hag, a nobody, a joke, brat, mongrel, dregs, cripple
+    daft, bint, slag, pillock, plonker, prat, twit, dunce, dolt, numpty, muppet, doofus, dimwitted, gormless, slob, coward, liar, hypocrite, pervert, sleazebag, nutcase, nutjob`,
 
   swear: `
     fuck, fucking, fuckin, fucked, fucker, fck, fcking, fuk, fking, effing, motherfucking, mofo, bullshit, shitty, bitchy, bitching
