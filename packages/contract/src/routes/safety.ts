@@ -37,7 +37,6 @@ export const blockedPersonSchema = z.object({
 export type BlockedPerson = z.infer<typeof blockedPersonSchema>;
 
 export const yellowCardSchema = z.object({ id: z.string(), reason: z.string(), createdAt: instant });
-export type YellowCard = z.infer<typeof yellowCardSchema>;
 
 export const safetyRoutes = {
   report: {
