@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { CLOSE_CODES, type ServerFrame } from '@alumni/contract';
 import { sql } from 'drizzle-orm';
-import { recordset } from './database/queries';
+import { prepared } from './database/prepared';
 import type { Database, Db } from './database/types';
 
 /** Something that every server process must learn of once it is committed. */
@@ -21,7 +21,7 @@ const CHANNEL = 'alumni_match';
 const PAYLOAD_BYTES = 7900;
 const RECIPIENTS_PER_EVENT = 100;
 
-const bytesOf = (event: BusEvent): number => Buffer.byteLength(JSON.stringify(event)) + 1;
+const bytesOf = (json: string): number => Buffer.byteLength(json) + 1;
 
 function fitForNotify(event: BusEvent): BusEvent[] {
   if (event.kind !== 'frame') return [event];
@@ -30,7 +30,7 @@ function fitForNotify(event: BusEvent): BusEvent[] {
     return [{ kind: 'message_elsewhere', to, messageId: frame.message.id }];
   if (to !== 'everyone' && to.length > RECIPIENTS_PER_EVENT)
     return chunks(to, RECIPIENTS_PER_EVENT).flatMap((some) => fitForNotify({ ...event, to: some }));
-  if (bytesOf(event) <= PAYLOAD_BYTES) return [event];
+  if (bytesOf(JSON.stringify(event)) <= PAYLOAD_BYTES) return [event];
   // Too large to carry. An app that reconnects fetches what it missed.
   if (to === 'everyone') return [{ kind: 'gap' }];
   return to.map((userId) => ({ kind: 'disconnect', userId, code: CLOSE_CODES.restarting }));
@@ -42,21 +42,27 @@ function chunks<Item>(items: readonly Item[], size: number): Item[][] {
   );
 }
 
-/** As few payloads as will hold the events, in order. */
-function pack(events: BusEvent[]): BusEvent[][] {
-  const payloads: BusEvent[][] = [];
+/** As few JSON arrays as will hold the events, in order. */
+function pack(events: BusEvent[]): string[] {
+  const payloads: string[][] = [];
   let room = 0;
   for (const event of events.flatMap(fitForNotify)) {
-    const bytes = bytesOf(event);
+    const text = JSON.stringify(event);
+    const bytes = bytesOf(text);
     if (bytes > room) {
       payloads.push([]);
       room = PAYLOAD_BYTES;
     }
-    payloads.at(-1)?.push(event);
+    payloads.at(-1)?.push(text);
     room -= bytes;
   }
-  return payloads;
+  return payloads.map((texts) => `[${texts.join()}]`);
 }
+
+// JSON holds no raw line break, so one parameter can carry every payload.
+const notify = prepared<{ lines: string }>(
+  sql`select pg_notify(${CHANNEL}, unnest(string_to_array(${sql.placeholder('lines')}, chr(10))))`,
+);
 
 export class Bus extends EventEmitter<{ events: [BusEvent[]] }> {
   private readonly origin = randomUUID();
@@ -78,11 +84,7 @@ export class Bus extends EventEmitter<{ events: [BusEvent[]] }> {
   /** Runs inside the transaction, so that other processes hear of exactly what commits. */
   async tellOtherProcesses(transaction: Db, events: BusEvent[]): Promise<void> {
     if (!this.database.listen || events.length === 0) return;
-    const payloads = pack(events).map((chunk) => ({
-      payload: this.origin + JSON.stringify(chunk),
-    }));
-    await transaction.execute(
-      sql`select pg_notify(${CHANNEL}, payload) from ${recordset(payloads)} as t(payload text)`,
-    );
+    const payloads = pack(events).map((payload) => this.origin + payload);
+    await notify(transaction, { lines: payloads.join('\n') });
   }
 }
