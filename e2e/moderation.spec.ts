@@ -69,3 +69,25 @@ test('acceptance 9: the third yellow card suspends', async ({ world, deskAt, new
   await expect(desk.getByText('Suspended until')).toHaveCount(0);
   expect((await student.call('getAccount')).status).toBe('active');
 });
+
+test('a case on a comment shows the post that it answers', async ({ world, deskAt }) => {
+  const [asker, worker] = [await world.student(), await world.worker()];
+  const text = 'What should I wear to an interview?';
+  const post = await asker.call('createPost', { body: { text, showInitials: false } });
+  const { id } = await worker.call('createComment', {
+    params: { id: post.id },
+    body: { text: 'Look it up.' },
+  });
+  await asker.call('report', { body: { targetType: 'comment', targetId: id, reason: 'Dismissive' } });
+  const desk = await deskAt('/reported');
+  await expect(region(desk, 'Evidence')).toContainText('Look it up.');
+  await expect(region(desk, 'The post that it answers')).toContainText(text);
+});
+
+test('a moderator abroad reads a visit’s hours in the service’s zone', async ({ world, deskAt }) => {
+  const { student, threadId } = await world.talk();
+  const body = await world.visitPlan({ startTime: '20:00', endTime: '21:00', placeName: 'Hotel lobby bar' });
+  await student.call('proposeVisit', { params: { id: threadId }, body });
+  const desk = await deskAt('/flagged', { timezoneId: 'Europe/London' });
+  await expect(region(desk, 'Messages around it')).toContainText('20:00 to 21:00');
+});

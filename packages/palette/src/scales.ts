@@ -37,3 +37,6 @@ export const typeScale = {
 } as const;
 
 export type TypeStyle = keyof typeof typeScale;
+
+/** The stack that react-native-web gives the app's text, for what is drawn without it. */
+export const webFont = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

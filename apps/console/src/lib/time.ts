@@ -1,4 +1,14 @@
-import { DateTime } from 'luxon';
+import { createApiClient, routes } from '@alumni/contract';
+import { DateTime, Settings } from 'luxon';
+
+const publicCall = createApiClient(routes, { baseUrl: '', token: () => null });
+
+/** Visits end by 21:00 in the service's zone, so a moderator anywhere reads every time in that zone. */
+export async function adoptServiceZone(): Promise<string> {
+  const { timeZone } = await publicCall('getServiceInfo');
+  Settings.defaultZone = timeZone;
+  return timeZone;
+}
 
 const read = (instant: string): DateTime => DateTime.fromISO(instant, { locale: 'en-GB' });
 

@@ -35,7 +35,7 @@ function Section({ to, name, icon: Icon, waiting }: SectionProps): ReactElement 
   );
 }
 
-export function Sidebar(): ReactElement {
+export function Sidebar({ zone }: { zone: string | undefined }): ReactElement {
   const counts = useRead('countQueues', {}, { live: true }).data;
   const me = useRead('getModerator', {}).data;
   return (
@@ -52,6 +52,7 @@ export function Sidebar(): ReactElement {
         <Section to="/words" name="Word lists" icon={BookA} />
         <Section to="/moderators" name="Moderators" icon={UserCog} />
         <Section to="/log" name="Log" icon={ScrollText} />
+        {zone && <p className="caption">Times are in {zone.replaceAll('_', ' ')}</p>}
       </nav>
       <nav aria-label="Your account">
         {me && (

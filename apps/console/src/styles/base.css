@@ -9,9 +9,7 @@
 body {
   background: var(--ground);
   color: var(--text);
-  font:
-    15px/1.45 system-ui,
-    sans-serif;
+  font: 15px/1.45 var(--font);
   overflow-wrap: anywhere;
 }
 h1 {

@@ -78,9 +78,7 @@ kbd {
   padding: 0 6px;
   border: 1px solid color-mix(in srgb, currentColor 35%, transparent);
   border-radius: 6px;
-  font:
-    700 11px/20px system-ui,
-    sans-serif;
+  font: 700 11px/20px var(--font);
   text-align: center;
 }
 

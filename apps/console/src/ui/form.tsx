@@ -37,15 +37,14 @@ export function Form<Typed extends FieldValues, Valid>({
   );
 }
 
-/** The form's main button, under any failure that belongs to no field. `beside` holds its lesser buttons. */
-export function Submit({ beside, ...button }: ButtonProps & { beside?: ReactNode }): ReactElement {
+/** The form's main button, under any failure that belongs to no field.  */
+export function Submit(button: ButtonProps): ReactElement {
   const { errors, isSubmitting } = useFormState();
   return (
     <>
       <Failure message={errors.root?.message} />
       <div className="actions">
         <Button type="submit" look="filled" busy={isSubmitting} {...button} />
-        {beside}
       </div>
     </>
   );

@@ -40,6 +40,8 @@ const caseDetailSchema = caseSummarySchema.extend({
   snapshots: z.array(markedTextSchema),
   reports: z.array(z.object({ rule, reason: z.string(), createdAt: instant })),
   around: z.array(messageSchema),
+  /** For a comment, the post above it as it now stands. */
+  question: z.object({ text: z.string(), removed: z.boolean() }).nullable(),
   /** What moderators have done about it, oldest first. */
   actions: z.array(logEntrySchema),
 });

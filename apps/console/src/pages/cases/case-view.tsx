@@ -102,6 +102,11 @@ export function CaseView({ id, onDecided }: CaseViewProps): ReactElement {
           }
         >
           <Evidence detail={detail} />
+          {detail.question && (
+            <Card title="The post that it answers">
+              <blockquote>{detail.question.removed ? <em>Removed</em> : detail.question.text}</blockquote>
+            </Card>
+          )}
           {detail.around.length > 0 && <Conversation detail={detail} />}
         </Columns>
       )}

@@ -75,8 +75,7 @@ export function UserPage(): ReactElement {
                 <PenaltyForm id={id} />
                 {(user.suspension || user.cards.length > 0) && (
                   <Card title="Penalties in force">
-                    {' '}
-                    <Penalties user={user} />{' '}
+                    <Penalties user={user} />
                   </Card>
                 )}
               </>

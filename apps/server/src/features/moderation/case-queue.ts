@@ -10,7 +10,7 @@ import { downloadOf } from '../attachments/storage';
 import { files } from '../attachments/tables';
 import { cases, reports, snapshots } from '../safety/tables';
 import { viewMessages } from '../threads/view';
-import { findCase, loadCases, messagesAround } from './case-view';
+import { findCase, loadCases, messagesAround, questionAbove } from './case-view';
 import { changedSomething, loadLog, logAction } from './log';
 import { moderationLog } from './tables';
 import { countWaitingWorkers } from './verification-queue';
@@ -62,6 +62,7 @@ export function caseRoutes(api: Api, services: Services): void {
         createdAt: createdAt.toISOString(),
       })),
       around: await viewMessages(db, await messagesAround(db, summary)),
+      question: await questionAbove(db, summary),
       actions: await loadLog(db, {
         where: and(eq(moderationLog.caseId, id), changedSomething),
         orderBy: [asc(moderationLog.at)],

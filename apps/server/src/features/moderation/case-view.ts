@@ -1,10 +1,11 @@
-import type { CaseSummary } from '@alumni/contract/console';
+import type { CaseDetail, CaseSummary } from '@alumni/contract/console';
 import { and, desc, eq, getTableColumns, gt, lt, ne, notExists, sql } from 'drizzle-orm';
 import { found } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/types';
 import { profiles } from '../profiles/tables';
 import { cases, reports, snapshots } from '../safety/tables';
 import { type MessageRow, messages } from '../threads/tables';
+import { comments, posts } from '../timeline/tables';
 import { onlyRow, type Selection } from './selection';
 
 // All of a private chat that a case opens to moderators.
@@ -59,4 +60,17 @@ export async function messagesAround(db: Db, { targetType, targetId }: CaseSumma
     .orderBy(messages.sentAt)
     .limit(MESSAGES_EACH_SIDE);
   return [...before.reverse(), target, ...after];
+}
+
+export async function questionAbove(
+  db: Db,
+  { targetType, targetId }: CaseSummary,
+): Promise<CaseDetail['question']> {
+  if (targetType !== 'comment') return null;
+  const [post] = await db
+    .select({ text: posts.text, removed: posts.removed })
+    .from(comments)
+    .innerJoin(posts, eq(posts.id, comments.postId))
+    .where(eq(comments.id, targetId));
+  return post ? { ...post, text: post.removed ? '' : post.text } : null;
 }
