@@ -125,3 +125,26 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
   });
 }
+
+test('two tabs of one browser follow one sign-in and one sign-out', async ({ world, page, context }) => {
+  const student = await world.student();
+  const other = await context.newPage();
+  for (const tab of [other, page]) {
+    await tab.goto('/my-page');
+    await expect(button(tab, 'Sign in')).toBeVisible();
+  }
+  await input(page, 'E-mail').fill(student.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(other.getByRole('heading', { name: 'Find someone to ask' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Sign out/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(other, 'Sign in')).toBeVisible();
+});
+
+test('a mistyped link says so, and offers no retry', async ({ world, phoneOf }) => {
+  const page = await phoneOf(await world.student(), '/threads/nonsense');
+  await expect(page.getByRole('heading', { name: 'This link or id is not valid.' })).toBeVisible();
+  await expect(button(page, 'Retry')).toHaveCount(0);
+});

@@ -32,7 +32,7 @@ test('the join-year filter asks a free user for Premium, and works for a member'
   await button(page, 'Filters').click();
   await expectAccessible(page);
   await page.getByRole('button', { name: /Join year/ }).click();
-  await button(page, 'OK').click();
+  await button(page, 'Not now').click();
 
   await world.makePremium(student);
   await page.reload();

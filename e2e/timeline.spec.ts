@@ -92,3 +92,17 @@ test('Share hands over the question and a link that opens it', async ({ world, p
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: /Timeline/ })).toBeVisible();
 });
+
+test('the browser’s Back leaves an open composer on its own tab, with its text', async ({
+  world,
+  phoneOf,
+}) => {
+  const page = await phoneOf(await world.student());
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await button(page, 'Ask a question').click();
+  await input(page, 'Your question').fill('How do I start?');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await expect(input(page, 'Your question')).toHaveValue('How do I start?');
+});

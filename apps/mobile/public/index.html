@@ -26,7 +26,10 @@
         content: 'Opening Alumni Match…';
         margin: auto;
         font:
-          16px system-ui,
+          16px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
           sans-serif;
       }
       @media (prefers-color-scheme: dark) {

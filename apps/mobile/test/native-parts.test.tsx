@@ -1,6 +1,7 @@
 import { LIMITS } from '@alumni/contract';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { MenuSheet, WhenField } from '@/components/ui';
@@ -19,7 +20,9 @@ it.each([
     const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
     const onChange = jest.fn();
     const picked = new Date(2027, 4, 9, 7, 5);
-    render(<WhenField label="When" mode={mode} value={value} onChange={onChange} />);
+    render(<WhenField label="When" mode={mode} value={value} onChange={onChange} />, {
+      wrapper: NavigationContainer,
+    });
     await press(`When: ${shown}`);
 
     if (Platform.OS === 'ios') {
@@ -40,6 +43,7 @@ it('runs a menu’s action once, and on iOS only after the sheet has gone', asyn
   const onPress = jest.fn();
   render(
     <MenuSheet open title="More" onClose={() => {}} items={[{ label: 'Report', icon: 'flag', onPress }]} />,
+    { wrapper: NavigationContainer },
   );
   await press(/Report/);
   expect(onPress).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);

@@ -1,5 +1,4 @@
 import { ApiError, searchQuery, type Role } from '@alumni/contract';
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import {
   Badge,
@@ -57,8 +56,6 @@ function LockedFilters(): ReactElement {
 
 export function FilterSheet({ role, filters, onApply, onClose }: Props): ReactElement {
   const { isPremium } = useAccount();
-  // The sheet steps aside, with its draft, while the user is away subscribing.
-  const focused = useIsFocused();
   const [draft, setDraft] = useState<Draft>({ ...filters, joinYear: filters.joinYear?.toString() });
   const [errors, setErrors] = useState<Record<string, string>>();
   const change = (part: Draft): void => setDraft({ ...draft, ...part });
@@ -86,7 +83,7 @@ export function FilterSheet({ role, filters, onApply, onClose }: Props): ReactEl
   return (
     <Sheet
       title="Filters"
-      open={focused}
+
       onClose={onClose}
       footer={
         <Row>

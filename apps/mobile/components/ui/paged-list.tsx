@@ -2,7 +2,7 @@ import { space } from '@alumni/palette';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { useOnline } from '@/lib/connection';
 import { FailureLine } from './callout';
@@ -57,6 +57,8 @@ export function PagedList<T extends { id: string }>({
       // Otherwise an item that arrives at the top would be added out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A phone's keyboard hides the list's end and the tab bar. The web would take any scroll for a drag.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={refresh} tintColor={colors.accent} />}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}

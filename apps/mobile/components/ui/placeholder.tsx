@@ -1,3 +1,4 @@
+import { ApiError } from '@alumni/contract';
 import { size, space, type Tone } from '@alumni/palette';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -63,7 +64,8 @@ export function NotLoaded({ query }: { query: Pending }): ReactElement {
     );
   }
   if (!query.error) return <Loading />;
-  if (isGone(query.error))
+  // Trying again cannot mend a mistyped link.
+  if (isGone(query.error) || (query.error instanceof ApiError && query.error.code === 'invalid_input'))
     return <Placeholder icon="eye-off-outline" tone="neutral" title={query.error.message} />;
   return (
     <Placeholder

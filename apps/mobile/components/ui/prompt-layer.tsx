@@ -90,8 +90,10 @@ function ToastBar(): ReactElement | null {
   }, [toast]);
   if (!toast) return null;
   const { message, tone, action } = toast;
+  // A passing toast covers only the title. One that stays leaves Back within reach.
+  const drop = action ? 64 : space.xs;
   return (
-    <View style={[styles.toastLane, { top: top + 64 }]}>
+    <View style={[styles.toastLane, { top: top + drop }]}>
       <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
         <Icon
           name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}

@@ -1,4 +1,5 @@
 import { radius, size, space } from '@alumni/palette';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,13 +53,15 @@ function Panel({ title, onClose, footer, children }: Props): ReactElement {
 
 export function Sheet(props: Props): ReactElement {
   const { open = true, title, onClose, onDismiss } = props;
+  // A link, a notification or the browser's Back can open another screen. The sheet waits on its own.
+  const onScreen = useIsFocused();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={open}
+      visible={open && onScreen}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >

@@ -1,4 +1,4 @@
-import { radius, size, space } from '@alumni/palette';
+import { radius, size, space, webFont } from '@alumni/palette';
 import type { ReactElement } from 'react';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { Field } from './field';
@@ -30,8 +30,7 @@ export function WhenField({
           width: '100%',
           minHeight: size.control,
           padding: `0 ${space.card}px`,
-          // The stack that react-native-web gives every other text.
-          font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+          font: `16px ${webFont}`,
           color: colors.text,
           backgroundColor: colors.card,
           border: `1px solid ${error ? colors.danger : colors.outline}`,

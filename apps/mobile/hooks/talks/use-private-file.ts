@@ -42,15 +42,15 @@ function useDownload(fetchBytes: () => Promise<ArrayBuffer>, label: FileLabel): 
   async function start(): Promise<void> {
     setBusy(true);
     try {
-      await offerFile(await fetchBytes(), label);
+      // Only the fetch counts as busy: iOS never answers when a share is chosen and then cancelled.
+      const bytes = await fetchBytes().finally(() => setBusy(false));
+      await offerFile(bytes, label);
     } catch (error) {
       const { message, retryable } = asApiError(error);
       showToast(message, {
         tone: 'danger',
         action: retryable ? { label: 'Retry', onPress: start } : undefined,
       });
-    } finally {
-      setBusy(false);
     }
   }
   return { start: () => void start(), busy };

@@ -132,10 +132,13 @@ test('a PDF is uploaded from disk, and opens through the share sheet', async () 
   await screen.findByRole('button', { name: 'Remove attachment' });
   await press('Ask for correction');
   await see('Requested');
+  // iOS never answers when a share is chosen and then cancelled.
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
   await press(/志望動機/);
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
   expect([readUri(uri).equals(PDF), options.mimeType]).toEqual([true, 'application/pdf']);
+  await waitFor(() => expect(screen.getByRole('button', { name: /志望動機/ })).toBeEnabled());
 });
 
 test('the visit form names a private place and a missing pledge together', async () => {

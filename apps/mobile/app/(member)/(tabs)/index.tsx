@@ -26,10 +26,14 @@ export default function Search(): ReactElement {
   const [role, setRole] = useState<Role>(ownRole === 'student' ? 'worker' : 'student');
   const [filters, setFilters] = useState<Filters>({});
   const [choosing, setChoosing] = useState(false);
+  const [fromSheet, setFromSheet] = useState<Filters>();
 
   const typed = typedFilter(role);
   const text = filters[typed] ?? '';
-  const inForce = filtersInForce({ ...filters, [typed]: useSettled(text) }, role, isPremium);
+  const settled = useSettled(text);
+  // Only typing waits. What the sheet chose applies at once, in one search.
+  const sought = text === fromSheet?.[typed] ? text : settled;
+  const inForce = filtersInForce({ ...filters, [typed]: sought }, role, isPremium);
   const matches = usePagedRoute('searchPeople', { query: { role, ...inForce } });
   const chips = describeFilters(inForce).filter(({ name }) => name !== typed);
 
@@ -102,6 +106,7 @@ export default function Search(): ReactElement {
           onClose={() => setChoosing(false)}
           onApply={(chosen) => {
             setFilters(chosen);
+            setFromSheet(chosen);
             setChoosing(false);
           }}
         />
