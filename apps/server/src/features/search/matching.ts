@@ -14,6 +14,7 @@ import {
   arrayOverlaps,
   desc,
   eq,
+  getTableColumns,
   gt,
   inArray,
   ne,
@@ -26,7 +27,7 @@ import { readCursor, toPage } from '../../platform/paging';
 import type { Reading } from '../../platform/work';
 import { type ProfileRow, profiles } from '../profiles/tables';
 import { personOf } from '../profiles/view';
-import { blockedBetween, isSuspended } from '../safety/standing';
+import { hasBlocked, isSuspended } from '../safety/standing';
 import { industryTerm, pairTerms, TEXT_FILTERS } from './keys';
 
 /** Best match first. Within a tier the stored rank decides, so an index gives each one in order. */
@@ -46,9 +47,17 @@ const smallNumber = z
   .transform(Number);
 const position = z.tuple([smallNumber, smallNumber, id]);
 
-function inIndustries(role: Role, industries: Industry[]): SQL {
+// A card shows neither, and they are most of a row.
+const CARD_COLUMNS = {
+  ...getTableColumns(profiles),
+  bio: sql<string>`''`,
+  searchTerms: sql<string[]>`'{}'::text[]`,
+};
+
+/** Beside text, industries are matched by their terms, so that one index narrows by both. */
+function inIndustries(role: Role, query: SearchQuery, industries: Industry[]): SQL {
   if (industries.length === 0) return sql`false`;
-  return role === 'worker'
+  return role === 'worker' && !TEXT_FILTERS.some((field) => query[field])
     ? inArray(profiles.industry, industries)
     : arrayOverlaps(profiles.searchTerms, industries.map(industryTerm));
 }
@@ -69,7 +78,7 @@ function filtersOf(query: SearchQuery, role: Role): SQL | undefined {
   return and(
     eq(profiles.role, role),
     role === 'worker' ? eq(profiles.verifyStatus, 'approved') : undefined,
-    industry && inIndustries(role, [industry]),
+    industry && inIndustries(role, query, [industry]),
     ...textFilters(query),
     joinYear ? eq(profiles.joinYear, joinYear) : undefined,
     // Compared as the card shows it, where 3.95 is 4.0.
@@ -101,21 +110,27 @@ export async function findMatches(
   query: SearchQuery,
 ): Promise<Page<Match>> {
   const role = query.role ?? (viewer.role === 'student' ? 'worker' : 'student');
-  const wished = inIndustries(role, viewer.industry ? [viewer.industry] : viewer.industries);
+  const wishes = viewer.industry ? [viewer.industry] : viewer.industries;
+  const wished = inIndustries(role, query, wishes);
+  // A worker has one industry, so filtering by it leaves two of the tiers empty.
+  const isEmpty = (tier: Tier): boolean =>
+    role === 'worker' && query.industry !== undefined && tier.industry !== wishes.includes(query.industry);
   const sameUniversity = eq(profiles.universityKey, viewer.universityKey);
   const candidates = and(
     filtersOf(query, role),
     ne(profiles.userId, viewer.userId),
     not(isSuspended(profiles.userId, now)),
-    not(blockedBetween(profiles.userId, viewer.userId)),
+    // Apart, or the planner guesses that blocks hide three people in four.
+    not(hasBlocked(profiles.userId, viewer.userId)),
+    not(hasBlocked(viewer.userId, profiles.userId)),
   );
   const after = readCursor(position, query.cursor);
 
   const rows: { index: number; tier: Tier; profile: ProfileRow }[] = [];
   for (const [index, tier] of TIERS.entries()) {
-    if (index < (after?.[0] ?? 0) || rows.length > query.limit) continue;
+    if (index < (after?.[0] ?? 0) || rows.length > query.limit || isEmpty(tier)) continue;
     const inTier = await db
-      .select()
+      .select(CARD_COLUMNS)
       .from(profiles)
       .where(
         and(

@@ -68,3 +68,20 @@ test('the finer filters need Premium', async () => {
     (await student.call('searchPeople', { query: { company, joinYear: '２０１９' } })).items,
   ).toMatchObject([{ id: worker.id }]);
 });
+
+test('an industry filter finds its workers, wished for or not', async () => {
+  const company = unique();
+  const [student, inIt, inFinance] = await Promise.all([
+    world.student({ industries: ['it'] }),
+    world.worker({ company, industry: 'it' }),
+    world.worker({ company, industry: 'finance' }),
+  ]);
+  const find = async (industry: 'it' | 'finance') =>
+    (await student.call('searchPeople', { query: { company, industry } })).items;
+  expect(await find('it')).toMatchObject([
+    { id: inIt.id, reasons: expect.arrayContaining(['wished_industry']) },
+  ]);
+  expect(await find('finance')).toMatchObject([
+    { id: inFinance.id, reasons: expect.not.arrayContaining(['wished_industry']) },
+  ]);
+});

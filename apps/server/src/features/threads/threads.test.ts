@@ -5,6 +5,7 @@ import { sharedServer } from '../../../test/server';
 import { connect } from '../../../test/socket';
 import { type Actor, unique } from '../../../test/world';
 import { cases } from '../safety/tables';
+import { createMessageQueue, draftOf } from './sending';
 
 const { world, url, services, logs } = await sharedServer();
 const say = (sender: Actor, id: string, text: string) =>
@@ -94,3 +95,13 @@ test.each([[['Are you on LINE? Add me on LINE']], [['090', '1234', '5678']]])(
     expect(await casesOn(worker)).toMatchObject([{ state: 'open', flagged: true, rule: 'personal_info' }]);
   },
 );
+
+test('a split number is seen when another process took one of its parts', async () => {
+  const { worker, threadId } = await world.talk();
+  const elsewhere = createMessageQueue(services.transact, services.wordList);
+  await say(worker, threadId, '090');
+  await elsewhere.add({ draft: draftOf(threadId, worker.id, { text: '1234' }), flags: [] });
+  expect(await casesOn(worker)).toEqual([]);
+  await say(worker, threadId, '5678');
+  expect(await casesOn(worker)).toMatchObject([{ rule: 'personal_info' }]);
+});
