@@ -1,7 +1,7 @@
 import { ApiError, type Message } from '@alumni/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { builtOnce, isAnyOfPlaceholder, prepared } from '../../platform/database/prepared';
-import { isAnyOf, only, recordset } from '../../platform/database/queries';
+import { isAnyOf, only } from '../../platform/database/queries';
 import type { Work } from '../../platform/work';
 import { type FileRow, files } from '../attachments/tables';
 import { fileFlags } from '../safety/cases';
