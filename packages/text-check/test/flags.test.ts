@@ -55,6 +55,12 @@ test('a flag inside a long message marks its own sentence, and its reasons quote
   expect(finding.reasons.join()).not.toMatch(/my place/);
 });
 
+test('Japanese sentences that only spaces part are scored apart', () => {
+  const sentence = '今度うちに泊まりにおいでよ';
+  const text = `資料は昨日のうちに読みました ${sentence} 説明会の日程はまた連絡します`;
+  expect(marked(text, server.check(text, 'message'))).toEqual([sentence]);
+});
+
 describe('place names', () => {
   test.each([
     ['Home', 'refuse'],

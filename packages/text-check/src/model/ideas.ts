@@ -19,7 +19,7 @@ export interface Idea {
 }
 
 const UNUSED = [...Object.keys(GRAMMAR_CUES), 'spelledDigit', 'mailDomain'];
-const CARRYING: readonly string[] = ['reported', 'warning', 'declining'] satisfies Cue[];
+const CARRYING: readonly string[] = ['reported', 'warning'] satisfies Cue[];
 // prettier-ignore
 const COMMON: readonly string[] = [
   'youAre', 'selfIs', 'denial', 'supposing', 'reported', 'warning', 'topic', 'thirdParty', 'addressee', 'inviting', 'suggesting', 'chatting',

@@ -86,5 +86,6 @@ export const SOLICITATION_CUES = {
     (millionth|lucky) (user|visitor|customer|winner), won cash, (parcel|package) is on hold, 🎁, ラッキーユーザー`,
 
   massMessage: `
-    (txt|text|reply|send) (stop|end|yes|win|go) (to|2), (reply|txt|text) stop, opt out, optout, unsubscribe, ringtone, polyphonic, free (msg|message|entry|tone|txt|texts|mins|camera phone), freemsg, (150p|150ppm|10p|25p|50p), per (min|msg|txt), t&c, ts&cs, po box, pobox, landline, std (txt|rate), (mobile|network) operator, claim code, (2|to) claim, call now, (16|18) only, 配信停止, 下記url`,
+    (txt|text|reply|send) (stop|end|yes|win|go) (to|2), (reply|txt|text) stop, opt out, optout, unsubscribe, ringtone, polyphonic, free (msg|message|entry|tone|txt|texts|mins|camera phone), freemsg, (150p|150ppm|10p|25p|50p), per (min|msg|txt), t&c, ts&cs, po box, pobox, landline, std (txt|rate), (mobile|network) operator, claim code, (2|to) claim, call now, (16|18) only, 配信停止, 下記url
+    ring tone, (new|free|nokia|poly|real) (tone|tones), just (txt|reply), reply (end|go|now|with|help|yes|y), (txt|text|send|reply) (a|b) (or|b or) c, (txt|text) (the word|back|now), (per|a) (week|wk) (only|subscription), (you've|you have|u have) been (charged|billed), to (order|bid|enter|download|unsubscribe|stop) (txt|text|send|reply|call|follow), play now, to be won, more info, (ur|your) (mob|balance is|credits), totally free, (18p|35p|60p|75p|100p), gbp, premium rate, customer (care|services) on, sms alert`,
 };
