@@ -71,6 +71,7 @@ export const PRIVACY_NOTICE: Section[] = [
       'It is kept on this service’s own server, and sent to no other company.',
       'This device keeps a copy for reading offline, until you sign out.',
       `Deleting your account erases all of your records and files. Your messages then read “${WITHDRAWN_USER}”.`,
+      'A deleted account stays in the operator’s backups until they expire.',
     ],
   },
 ];
