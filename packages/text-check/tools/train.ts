@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { format, resolveConfig } from 'prettier';
 import { DEFAULT_LIST } from '../src/lexicon/list';
 import { checkerWith } from '../src/server-checker';
 import { percent, printTable } from './lib/report';
@@ -34,7 +35,9 @@ if (values.without) {
   );
 } else {
   const table = Buffer.from(weights.table.buffer).toString('base64');
-  writeFileSync(packagePath('src/model/weights.json'), `${JSON.stringify({ ...weights, table }, null, 2)}\n`);
+  const filepath = packagePath('src/model/weights.json');
+  const style = { ...(await resolveConfig(filepath)), filepath };
+  writeFileSync(filepath, await format(JSON.stringify({ ...weights, table }, null, 2), style));
   console.log(
     `Wrote the weights, with thresholds ${JSON.stringify(weights.thresholds)}. On rows not trained on:\n`,
   );
