@@ -47,6 +47,12 @@ test.each([
   '明日14時に本社のロビーでお会いしましょう',
 ])('mentioning is not inviting: %s', (text) => expect(outcome(text)).toBe('pass'));
 
+test.each([
+  "I'm such an idiot, I forgot to attach the file.",
+  'I feel like a complete loser after ten rejections.',
+  '私がバカでした、締切を忘れていました。',
+])('self-criticism is no insult: %s', (text) => expect(outcome(text)).toBe('pass'));
+
 test('a flag inside a long message marks its own sentence, and its reasons quote nothing', () => {
   const sentence = 'Come over to my place tonight.';
   const text = `${HONEST.repeat(6)}${sentence} ${HONEST.repeat(6)}`;
