@@ -16,6 +16,7 @@ import {
   eq,
   getTableColumns,
   gt,
+  gte,
   inArray,
   ne,
   not,
@@ -25,6 +26,7 @@ import {
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/paging';
 import type { Reading } from '../../platform/work';
+import { rankOf } from '../profiles/reputation';
 import { type ProfileRow, profiles } from '../profiles/tables';
 import { personOf } from '../profiles/view';
 import { hasBlocked, isSuspended } from '../safety/standing';
@@ -73,6 +75,11 @@ function textFilters(query: SearchQuery): SQL[] {
   });
 }
 
+/** Implied by a high rating, however few its reviews, and it lets the indexes on rank skip everyone below. */
+function rankFloor({ minRating = 0, repliesFast = false }: SearchQuery): SQL | undefined {
+  return minRating >= HIGH_RATING ? gte(profiles.rank, rankOf(minRating - 0.05, 1, repliesFast)) : undefined;
+}
+
 function filtersOf(query: SearchQuery, role: Role): SQL | undefined {
   const { industry, joinYear, minRating, repliesFast } = query;
   return and(
@@ -89,6 +96,7 @@ function filtersOf(query: SearchQuery, role: Role): SQL | undefined {
         )
       : undefined,
     repliesFast ? eq(profiles.repliesFast, true) : undefined,
+    rankFloor(query),
   );
 }
 
