@@ -47,7 +47,9 @@ function byTime(order: typeof asc, time: SQLWrapper, tieBreak: SQLWrapper, query
   const beyond = sql.raw(order === asc ? '>' : '<');
   const after = readCursor(timeAndId, query.cursor);
   return {
-    where: after && sql`(${time}, ${tieBreak}) ${beyond} (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
+    where:
+      after &&
+      sql`(${time}, ${tieBreak}) ${beyond} (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
     orderBy: [order(time), order(tieBreak)],
     limit: query.limit + 1,
     page: (rows, keyOf, view) =>

@@ -12,6 +12,8 @@ export interface Reading {
 /** One transaction, and what is to happen once it commits. */
 export interface Work extends Reading {
   announce(event: BusEvent): void;
+  /** For a statement already sent whose answer is not needed. Later ones run after it, and the commit waits for it. */
+  beforeCommit(statement: Promise<unknown>): void;
   afterCommit(task: () => Promise<void>): void;
 }
 
@@ -37,13 +39,21 @@ export function createTransact(
       let isCommitting = false;
       try {
         const result = await db.transaction(async (transaction) => {
+          const running: Promise<unknown>[] = [];
           const outcome = await task({
             db: transaction,
             now: clock.now(),
             announce: (event) => events.push(event),
+            beforeCommit(statement) {
+              running.push(statement);
+              // It is awaited below, but may fail before then.
+              statement.catch(() => undefined);
+            },
             afterCommit: (followUp) => followUps.push(followUp),
-          });
-          await bus.tellOtherProcesses(transaction, events);
+          })
+            .then((answer) => bus.tellOtherProcesses(transaction, events).then(() => answer))
+            // Its failure comes first, as the cause of any that followed.
+            .finally(() => Promise.all(running));
           isCommitting = true;
           return outcome;
         });

@@ -6,6 +6,7 @@ import { connect } from '../../../test/socket';
 import { type Actor, unique } from '../../../test/world';
 import { cases } from '../safety/tables';
 import { createMessageQueue, draftOf } from './sending';
+import { appendNotice } from './writing';
 
 const { world, url, services, logs } = await sharedServer();
 const say = (sender: Actor, id: string, text: string) =>
@@ -104,4 +105,15 @@ test('a split number is seen when another process took one of its parts', async 
   expect(await casesOn(worker)).toEqual([]);
   await say(worker, threadId, '5678');
   expect(await casesOn(worker)).toMatchObject([{ rule: 'personal_info' }]);
+});
+
+test('a message that fails to be written fails its transaction, with the cause', async () => {
+  const { student, threadId } = await world.talk();
+  const before = await textsIn(student, threadId);
+  const failing = services.transact(async (work) => {
+    await appendNotice(work, threadId, null, 'Undone');
+    await appendNotice(work, threadId, crypto.randomUUID(), 'From nobody');
+  });
+  await expect(failing).rejects.toMatchObject({ cause: { code: '23503' } });
+  expect(await textsIn(student, threadId)).toEqual(before);
 });

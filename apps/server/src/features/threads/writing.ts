@@ -97,7 +97,8 @@ export async function appendMessages(work: Work, locked: LockedThreads, drafts: 
       changedAt: sentAt,
     };
   });
-  await insertMessages(work.db, { rows: JSON.stringify(rows), threadIds: [...locked.keys()] });
+  // The database writes them while this process looks for split text.
+  work.beforeCommit(insertMessages(work.db, { rows: JSON.stringify(rows), threadIds: [...locked.keys()] }));
   return announce(work, locked, rows);
 }
 
