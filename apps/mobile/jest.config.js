@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['@shopify/flash-list', 'standard-navigation'];
+const ESM_PACKAGES = ['standard-navigation'];
 
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

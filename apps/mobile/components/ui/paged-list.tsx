@@ -1,8 +1,7 @@
 import { space } from '@alumni/palette';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { useOnline } from '@/lib/connection';
 import { FailureLine } from './callout';
@@ -24,7 +23,7 @@ interface Props<T> {
   gap?: number;
 }
 
-/** An endless list with pull to refresh, and its loading, empty, failed and offline states. Rows are recycled. */
+/** An endless list with pull to refresh, and its loading, empty, failed and offline states. */
 export function PagedList<T extends { id: string }>({
   list,
   renderItem,
@@ -35,7 +34,7 @@ export function PagedList<T extends { id: string }>({
   const colors = usePalette();
   const online = useOnline();
   const [pulled, setPulled] = useState(false);
-  const ref = useRef<FlashListRef<T>>(null);
+  const ref = useRef<FlatList<T>>(null);
   useScrollToTop(ref);
 
   async function refresh(): Promise<void> {
@@ -46,16 +45,15 @@ export function PagedList<T extends { id: string }>({
   }
 
   const failure = online && list.items ? list.error?.message : undefined;
+  // Not FlashList 2, which can throw when a list shrinks, as these do on a block or a removal.
   return (
-    <FlashList
+    <FlatList
       ref={ref}
       data={list.items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
-      // Otherwise an item that arrives at the top would be added out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       // A phone's keyboard hides the list's end and the tab bar. The web would take any scroll for a drag.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

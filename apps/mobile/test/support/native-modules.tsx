@@ -15,17 +15,6 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
-// Nothing is laid out here, so a list is told that it has room for a screenful of rows.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const screenful = () => ({ x: 0, y: 0, width: 400, height: 900 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: screenful,
-    measureFirstChildLayout: screenful,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-  };
-});
-
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key: string) => mockDevice.phone.keychain.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => void mockDevice.phone.keychain.set(key, value),
