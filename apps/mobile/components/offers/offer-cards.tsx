@@ -57,7 +57,7 @@ function ClosePosting({ id }: { id: string }): ReactElement {
 }
 
 export function OfferCard({ offer }: { offer: Offer }): ReactElement {
-  const { id, state, threadId } = offer;
+  const { state, threadId } = offer;
   const mine = offer.fromId === useAccount().id;
   return (
     <OfferFrame
@@ -68,7 +68,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
       when={formatRecent(offer.createdAt)}
     >
       {threadId && <OpenTalk threadId={threadId} />}
-      {state === 'sent' && !mine && <Answers key={id} item={offer} />}
+      {state === 'sent' && !mine && <Answers item={offer} />}
     </OfferFrame>
   );
 }
@@ -87,8 +87,8 @@ export function PostingCard({ posting }: { posting: Posting }): ReactElement {
       when={`Deadline ${formatDay(posting.deadline)}`}
     >
       {threadId && <OpenTalk threadId={threadId} />}
-      {isStudent && !answer && <Answers key={id} item={posting} />}
-      {mine && open && <ClosePosting key={id} id={id} />}
+      {isStudent && !answer && <Answers item={posting} />}
+      {mine && open && <ClosePosting id={id} />}
     </OfferFrame>
   );
 }

@@ -75,7 +75,7 @@ export function OfferFrame({ item, person, mine, status, when, children }: Props
       ) : (
         <Column gap="xs">
           <Text variant="name">{title}</Text>
-          <Details key={id} text={body} />
+          <Details text={body} />
         </Column>
       )}
       {children}

@@ -102,7 +102,7 @@ export function VisitList(): ReactElement {
   return (
     <PagedList
       list={{ ...visits, items: clock && visits.data?.items }}
-      renderItem={(visit) => <>{clock && <UpcomingVisit key={visit.id} visit={visit} clock={clock} />}</>}
+      renderItem={(visit) => <>{clock && <UpcomingVisit visit={visit} clock={clock} />}</>}
       empty={{
         icon: 'calendar-outline',
         title: 'No upcoming visits',

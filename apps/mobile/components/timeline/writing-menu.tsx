@@ -14,7 +14,7 @@ export function nounOf(writing: Post | PostComment): 'question' | 'comment' {
   return 'postId' in writing ? 'comment' : 'question';
 }
 
-/** One menu for a whole list, whose rows are recycled. Render `sheet` once on the screen. */
+/** One menu for a whole list. Render `sheet` once on the screen. */
 export function useWritingMenu(onPostDeleted?: () => void): { open: OpenMenu; sheet: ReactElement } {
   const [chosen, choose] = useState<Post | PostComment | null>(null);
   const online = useOnline();

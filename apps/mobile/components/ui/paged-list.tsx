@@ -1,11 +1,22 @@
 import { space } from '@alumni/palette';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  InteractionManager,
+  Platform,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { useOnline } from '@/lib/connection';
 import { FailureLine } from './callout';
 import { NotLoaded, Placeholder, type Pending, type PlaceholderProps } from './placeholder';
+
+// Without a deadline, any list on the web draws more rows only when the browser is idle, and a busy one never is.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50);
 
 interface ListSource<T> extends Pending {
   /** Undefined until the first page has arrived. */
