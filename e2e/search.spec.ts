@@ -3,7 +3,8 @@ import { unique } from '../apps/server/test/world';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, openAs } from './support/steps';
 
-test('Search scrolls on past its first page', async ({ world, page }) => {
+test('Search scrolls on past its first page, in a browser that is never idle', async ({ world, page }) => {
+  await page.addInitScript('window.requestIdleCallback = () => 1');
   const university = unique();
   for (let made = 0; made <= LIMITS.pageSize; made++)
     await world.student({ displayName: `Student ${made}`, university });
@@ -18,7 +19,33 @@ test('Search scrolls on past its first page', async ({ world, page }) => {
     await expect(page.getByText(items[LIMITS.pageSize].name, { exact: true })).toBeInViewport({
       timeout: 300,
     });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
+});
+
+test('a search stays in the address through a reload, and leaves it when cleared', async ({
+  world,
+  phoneOf,
+}) => {
+  const university = unique();
+  const [student] = await Promise.all([
+    world.student(),
+    world.student({ displayName: 'Aiko Peer', university, industries: ['trading'] }),
+    world.student({ displayName: 'Jun Peer', university }),
+  ]);
+  const page = await phoneOf(student, '/?industry=trading');
+  await page.getByRole('tab', { name: 'Students' }).click();
+  await page.getByRole('searchbox').fill(university);
+  await expect(page).toHaveURL(new RegExp(`university=${university}`));
+
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue(university);
+  await expect(page.getByRole('button', { name: /Peer/ })).toHaveText([/Aiko Peer/]);
+
+  await button(page, 'Remove filter Trading').click();
+  await expect(page.getByText('Jun Peer')).toBeVisible();
+  await button(page, 'Clear the search').click();
+  await page.getByRole('tab', { name: 'Working people' }).click();
+  await expect(page).toHaveURL('/');
 });
 
 test('the join-year filter asks a free user for Premium, and works for a member', async ({ world, page }) => {

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack, usePathname, type ErrorBoundaryProps } from 'expo-router';
+import { Stack, useUnstableGlobalHref, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppFrame } from '@/components/navigation/app-frame';
@@ -20,12 +20,12 @@ const OUTSIDE_PATHS: readonly string[] = [
 ];
 
 /** Each stage opens only its own screens, and falls back to the first of them. */
-function Stages({ stage, firstPath }: { stage: Stage; firstPath: string }): ReactElement {
+function Stages({ stage, firstLink }: { stage: Stage; firstLink: string }): ReactElement {
   const [firstStage] = useState(stage);
   useEffect(() => {
-    if (firstStage !== 'member' && !OUTSIDE_PATHS.includes(firstPath))
-      useSession.setState({ landing: firstPath });
-  }, [firstStage, firstPath]);
+    if (firstStage !== 'member' && !OUTSIDE_PATHS.includes(firstLink.replace(/[?#].*/, '')))
+      useSession.setState({ landing: firstLink });
+  }, [firstStage, firstLink]);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={stage === 'member'}>
@@ -51,7 +51,7 @@ function Stages({ stage, firstPath }: { stage: Stage; firstPath: string }): Reac
 
 export default function RootLayout(): ReactElement | null {
   const { restored, account, ...query } = useStartup();
-  const [firstPath] = useState(usePathname());
+  const [firstLink] = useState(useUnstableGlobalHref());
   const signOut = useSignOut();
   useEffect(() => {
     if (restored) SplashScreen.hide();
@@ -67,7 +67,7 @@ export default function RootLayout(): ReactElement | null {
               <Button variant="plain" label="Sign out" onPress={signOut} />
             </ScrollScreen>
           ) : (
-            <Stages stage={stageOf(account)} firstPath={firstPath} />
+            <Stages stage={stageOf(account)} firstLink={firstLink} />
           )}
         </AppFrame>
       </AccountContext>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { Bullets } from '@/components/account/bullets';
 import { OperatorContact } from '@/components/account/operator-contact';
 import { BackHeader, Card, Column, Emblem, Row, ScrollScreen, Segments, Text } from '@/components/ui';
@@ -11,10 +12,10 @@ const PARTS = [
 ] as const;
 
 export default function Rules(): ReactElement {
-  const [part, setPart] = useState<'rules' | 'privacy'>('rules');
+  const part = useLocalSearchParams<{ view?: string }>().view === 'privacy' ? 'privacy' : 'rules';
   return (
     <ScrollScreen header={<BackHeader title="Rules and privacy" fallback={useHome()} />}>
-      <Segments label="Part" options={PARTS} value={part} onChange={setPart} />
+      <Segments label="Part" options={PARTS} value={part} onChange={(view) => router.setParams({ view })} />
       {(part === 'rules' ? COMMUNITY_RULES : PRIVACY_NOTICE).map(({ title, icon, lines }) => (
         <Card key={title}>
           <Row gap="md">

@@ -1,7 +1,16 @@
-import { INDUSTRY_NAMES, PREMIUM_FILTERS, tidy, type Role, type SearchQuery } from '@alumni/contract';
+import {
+  INDUSTRY_NAMES,
+  PREMIUM_FILTERS,
+  searchQuery,
+  tidy,
+  type Role,
+  type SearchQuery,
+} from '@alumni/contract';
 
 export type Filters = Omit<SearchQuery, 'cursor' | 'limit' | 'role'>;
 type FilterName = keyof Filters;
+
+export const filtersSchema = searchQuery.omit({ cursor: true, limit: true, role: true });
 
 const LABELS: { [Name in FilterName]-?: (value: NonNullable<Filters[Name]>) => string } = {
   industry: (industry) => INDUSTRY_NAMES[industry],
@@ -32,6 +41,13 @@ export function filtersInForce(filters: Filters, role: Role, isPremium: boolean)
         (isPremium || !PAID_FILTERS.includes(name)),
     );
   return Object.fromEntries(entries);
+}
+
+/** Filters as the parameters of an address. Those not in use are named too, so that they leave it. */
+export function filtersAsParams(filters: Filters): Record<string, string | undefined> {
+  return Object.fromEntries(
+    (Object.keys(LABELS) as FilterName[]).map((name) => [name, filters[name]?.toString()]),
+  );
 }
 
 export function describeFilters(filters: Filters): { name: FilterName; label: string }[] {

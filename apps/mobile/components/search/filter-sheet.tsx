@@ -1,4 +1,4 @@
-import { ApiError, searchQuery, type Role } from '@alumni/contract';
+import { ApiError, type Role } from '@alumni/contract';
 import { useState, type ReactElement } from 'react';
 import {
   Badge,
@@ -16,7 +16,7 @@ import {
 import { INDUSTRY_OPTIONS } from '@/constants/industry-options';
 import { useAccount } from '@/hooks/use-account';
 import { promptForPremium } from '@/lib/premium-prompt';
-import type { Filters } from '@/lib/search-filters';
+import { filtersSchema, type Filters } from '@/lib/search-filters';
 
 interface Props {
   role: Role;
@@ -28,7 +28,6 @@ interface Props {
 type Draft = Omit<Filters, 'joinYear'> & { joinYear?: string };
 type TextName = 'company' | 'jobType' | 'university' | 'joinYear';
 
-const filtersSchema = searchQuery.omit({ cursor: true, limit: true, role: true });
 const INDUSTRIES_OR_ANY = [{ value: undefined, label: 'Any industry' }, ...INDUSTRY_OPTIONS];
 const RATINGS = [
   { value: undefined, label: 'Any' },

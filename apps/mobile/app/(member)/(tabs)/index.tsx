@@ -1,14 +1,13 @@
-import type { Role } from '@alumni/contract';
 import { useState, type ReactElement } from 'react';
 import { FilterSheet } from '@/components/search/filter-sheet';
 import { MatchCard } from '@/components/search/match-card';
 import { SearchBar } from '@/components/search/search-bar';
 import { Chip, ChipRow, Column, PagedList, Screen, Segments, Text } from '@/components/ui';
 import { VerificationReminder } from '@/components/verification/verification-reminder';
-import { useAccount, useProfile } from '@/hooks/use-account';
+import { useProfile } from '@/hooks/use-account';
 import { usePagedRoute } from '@/hooks/use-route-query';
-import { useSettled } from '@/hooks/use-settled';
-import { describeFilters, filtersInForce, typedFilter, type Filters } from '@/lib/search-filters';
+import { useSearch } from '@/hooks/use-search';
+import { describeFilters, typedFilter } from '@/lib/search-filters';
 
 const ROLE_OPTIONS = [
   { value: 'worker', label: 'Working people' },
@@ -21,19 +20,10 @@ const SUBTITLES = {
 };
 
 export default function Search(): ReactElement {
-  const { isPremium } = useAccount();
   const ownRole = useProfile().role;
-  const [role, setRole] = useState<Role>(ownRole === 'student' ? 'worker' : 'student');
-  const [filters, setFilters] = useState<Filters>({});
+  const { role, setRole, filters, inForce, type, choose } = useSearch();
   const [choosing, setChoosing] = useState(false);
-  const [fromSheet, setFromSheet] = useState<Filters>();
-
   const typed = typedFilter(role);
-  const text = filters[typed] ?? '';
-  const settled = useSettled(text);
-  // Only typing waits. What the sheet chose applies at once, in one search.
-  const sought = text === fromSheet?.[typed] ? text : settled;
-  const inForce = filtersInForce({ ...filters, [typed]: sought }, role, isPremium);
   const matches = usePagedRoute('searchPeople', { query: { role, ...inForce } });
   const chips = describeFilters(inForce).filter(({ name }) => name !== typed);
 
@@ -42,7 +32,7 @@ export default function Search(): ReactElement {
       ? {
           title: 'No one matches',
           message: 'Try fewer filters or another spelling.',
-          action: { label: 'Clear filters', onPress: () => setFilters({}) },
+          action: { label: 'Clear filters', onPress: () => choose({}) },
         }
       : {
           title: 'No one here yet',
@@ -57,8 +47,8 @@ export default function Search(): ReactElement {
       header={
         <SearchBar
           label={`Search by ${typed}`}
-          text={text}
-          onType={(typing) => setFilters({ ...filters, [typed]: typing })}
+          text={filters[typed] ?? ''}
+          onType={type}
           filterCount={chips.length}
           onOpenFilters={() => setChoosing(true)}
         />
@@ -91,7 +81,7 @@ export default function Search(): ReactElement {
                     label={label}
                     spokenLabel={`Remove filter ${label}`}
                     trailingIcon="close"
-                    onPress={() => setFilters({ ...filters, [name]: undefined })}
+                    onPress={() => choose({ ...filters, [name]: undefined })}
                   />
                 ))}
               </ChipRow>
@@ -105,8 +95,7 @@ export default function Search(): ReactElement {
           filters={filters}
           onClose={() => setChoosing(false)}
           onApply={(chosen) => {
-            setFilters(chosen);
-            setFromSheet(chosen);
+            choose(chosen);
             setChoosing(false);
           }}
         />
