@@ -21,9 +21,11 @@ test('acceptance 3: a visit from 20:00 to 21:30 is refused with the time limit',
 
 test('acceptance 4: a visit at "Karaoke Box A" is refused', async ({ world, phoneOf }) => {
   const { student, threadId } = await world.talk();
-  const page = await phoneOf(student, `/threads/${threadId}/visit`);
+  const page = await phoneOf(student, `/threads/${threadId}/visit`, {
+    viewport: { width: 360, height: 640 },
+  });
   await propose(page, { 'Place name': 'Karaoke Box A' });
-  await expect(page.getByText('Visits cannot be in a home, karaoke room')).toBeInViewport();
+  await expect(page.getByText('Visits cannot be in a home, karaoke room')).toBeInViewport({ ratio: 1 });
   await expect(page.getByLabel('Place name')).toHaveValue('Karaoke Box A');
   expect((await student.call('listMessages', { params: { id: threadId } })).items).toHaveLength(1);
 });

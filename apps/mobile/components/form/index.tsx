@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { get, useController, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import { use, useEffect, type ReactElement } from 'react';
+import { useController, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import {
   Button,
   Column,
   FailureLine,
-  Text,
+  FaultsContext,
   TextField,
   type ButtonProps,
   type TextFieldProps,
@@ -70,18 +70,16 @@ export function FormSubmit<Typed extends FieldValues, Valid extends FieldValues>
   ...button
 }: { form: CheckedForm<Typed, Valid> } & Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
   const online = useOnline();
-  const { failure, submit, busy, shownFields } = form;
-  const { errors } = form.formState;
-  const faults = [...shownFields].filter((field) => get(errors, field)).length;
+  const { failure, submit, busy } = form;
+  const { submitCount } = form.formState;
+  const faults = use(FaultsContext);
+  // In a long form, the field at fault may be out of sight.
+  useEffect(() => {
+    if (submitCount > 0) faults?.reveal();
+  }, [submitCount, faults]);
   return (
     <Column gap="sm">
       <FailureLine message={failure?.message} onRetry={failure?.retryable && online ? submit : undefined} />
-      {/* In a long form, the field at fault may have scrolled out of sight. */}
-      {faults > 0 && shownFields.size > 3 && (
-        <Text variant="small" ink="danger" center>
-          {faults === 1 ? 'One field needs' : `${faults} fields need`} correcting.
-        </Text>
-      )}
       <Button {...button} busy={busy} disabled={disabled || !online} onPress={submit} />
     </Column>
   );

@@ -1,7 +1,8 @@
 import { radius, size, space } from '@alumni/palette';
-import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View, type Text as NativeText } from 'react-native';
 import { paletteStyles } from '@/hooks/use-palette';
+import { FaultsContext } from './faults';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touch } from './touch';
@@ -17,18 +18,29 @@ export interface FieldProps {
   error?: string;
 }
 
+function Fault({ error }: { error: string }): ReactElement {
+  const notes = use(FaultsContext)?.notes;
+  const ref = useRef<NativeText>(null);
+  useEffect(() => {
+    const note = ref.current;
+    if (!note) return;
+    notes?.add(note);
+    return () => void notes?.delete(note);
+  }, [notes]);
+  return (
+    <Text ref={ref} role="alert" aria-live="polite" variant="small" ink="danger">
+      {error}
+    </Text>
+  );
+}
+
 /** What stands under an input: its error, or else its hint. */
 export function FieldNote({ hint, error }: Omit<FieldProps, 'label'>): ReactElement | null {
-  if (!error && !hint) return null;
+  if (error) return <Fault key={error} error={error} />;
+  if (!hint) return null;
   return (
-    <Text
-      key={error}
-      role={error ? 'alert' : undefined}
-      aria-live={error ? 'polite' : undefined}
-      variant={error ? 'small' : 'caption'}
-      ink={error ? 'danger' : 'quiet'}
-    >
-      {error || hint}
+    <Text variant="caption" ink="quiet">
+      {hint}
     </Text>
   );
 }

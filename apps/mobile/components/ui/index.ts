@@ -5,6 +5,7 @@ export { Callout, FailureLine } from './callout';
 export { Card } from './card';
 export { Checkbox, RadioCard } from './checkbox';
 export { Chip, ChipRow } from './chip';
+export { FaultsContext } from './faults';
 export { Field, FieldNote } from './field';
 export { BackHeader, TabHeader } from './header';
 export { Icon, type IconName } from './icon';

@@ -1,5 +1,5 @@
 import { space } from '@alumni/palette';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   ScrollView,
   TextInput,
@@ -12,6 +12,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 export function KeyboardRoot({ children }: { children: ReactNode }): ReactElement {
@@ -19,9 +20,14 @@ export function KeyboardRoot({ children }: { children: ReactNode }): ReactElemen
 }
 
 /** Keeps the focused input, and the error under it, above the keyboard. */
-export function KeyboardScroll(props: ScrollViewProps): ReactElement {
+export function KeyboardScroll({ ref, ...props }: ScrollViewProps & { ref: Ref<ScrollView> }): ReactElement {
   return (
-    <KeyboardAwareScrollView bottomOffset={space.xxl * 2} keyboardShouldPersistTaps="handled" {...props} />
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={space.xxl * 2}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
   );
 }
 

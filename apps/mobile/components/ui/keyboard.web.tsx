@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
 // The browser itself keeps the focused input in view.
@@ -7,7 +7,7 @@ export function KeyboardRoot({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
-export function KeyboardScroll(props: ScrollViewProps): ReactElement {
+export function KeyboardScroll(props: ScrollViewProps & { ref: Ref<ScrollView> }): ReactElement {
   return <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} {...props} />;
 }
 

@@ -1,10 +1,11 @@
 import { space } from '@alumni/palette';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { use, useRef, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paletteStyles } from '@/hooks/use-palette';
 import { OfflineBanner } from './callout';
+import { FaultsContext, useFaults } from './faults';
 import { KeyboardAvoider, KeyboardScroll } from './keyboard';
 
 interface Props {
@@ -49,20 +50,26 @@ export function Screen({ backdrop, header, footer, avoidKeyboard, children }: Pr
 /** A scrolling screen with gutters, for forms and pages. The focused input stays above the keyboard. */
 export function ScrollScreen({ children, centred, ...frame }: Props & { centred?: boolean }): ReactElement {
   const styles = useStyles();
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
   return (
-    <Screen {...frame}>
-      <KeyboardScroll contentContainerStyle={[styles.content, centred && styles.centred]}>
-        {children}
-      </KeyboardScroll>
-    </Screen>
+    <FaultsContext value={useFaults(scroll, content)}>
+      <Screen {...frame}>
+        <KeyboardScroll ref={scroll} contentContainerStyle={styles.filling}>
+          <View ref={content} style={[styles.filling, styles.content, centred && styles.centred]}>
+            {children}
+          </View>
+        </KeyboardScroll>
+      </Screen>
+    </FaultsContext>
   );
 }
 
 const useStyles = paletteStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   body: { flex: 1 },
+  filling: { flexGrow: 1 },
   content: {
-    flexGrow: 1,
     gap: space.gutter,
     padding: space.gutter,
     paddingTop: space.sm,

@@ -1,5 +1,5 @@
 import { typeScale, type TypeStyle } from '@alumni/palette';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -11,6 +11,7 @@ interface Props extends TextProps {
   /** A palette colour that has no name in `ink`, such as a tone's. */
   color?: string;
   center?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 const HEADINGS: readonly TypeStyle[] = ['title', 'heading', 'section'];

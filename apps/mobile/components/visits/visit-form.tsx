@@ -18,7 +18,6 @@ import {
   Checkbox,
   ChipChoice,
   Column,
-  Field,
   FieldNote,
   Icon,
   NotLoaded,
@@ -110,16 +109,8 @@ function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string 
       </FormField>
     </Column>
   );
-  const footer = (
-    <>
-      <FormField form={form} name="noAlcohol">
-        {(field) => <Checkbox {...field} label={PLEDGE} />}
-      </FormField>
-      <FormSubmit form={form} label="Send proposal" />
-    </>
-  );
   return (
-    <ScrollScreen header={header} footer={footer}>
+    <ScrollScreen header={header} footer={<FormSubmit form={form} label="Send proposal" />}>
       <FormField form={form} name="date">
         {(field) => <WhenField {...field} mode="date" label="Date" earliest={wallDate(serverNow(), zone)} />}
       </FormField>
@@ -143,12 +134,18 @@ function PlanForm({ header, threadId, zone, counterTo }: Props & { zone: string 
         placeholder={PLACE_EXAMPLES[form.watch('placeType')]}
         hint="No homes, karaoke, private rooms or drinking places."
       />
-      <Field label="Purpose">
-        <Row>
+      <Column gap="xs">
+        <Row accessible>
+          <Text variant="label">Purpose</Text>
           <Icon name="lock-closed-outline" size={16} />
-          <Text ink="quiet">{VISIT_PURPOSE}</Text>
+          <Text ink="quiet" style={styles.purpose}>
+            {VISIT_PURPOSE}
+          </Text>
         </Row>
-      </Field>
+        <FormField form={form} name="noAlcohol">
+          {(field) => <Checkbox {...field} label={PLEDGE} />}
+        </FormField>
+      </Column>
     </ScrollScreen>
   );
 }
@@ -163,4 +160,4 @@ export function VisitForm(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ times: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ times: { alignItems: 'flex-start' }, purpose: { flex: 1 } });
