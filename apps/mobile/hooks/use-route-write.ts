@@ -2,7 +2,7 @@ import { routes, type ApiError, type Route, type RouteName } from '@alumni/contr
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useOnline } from '@/lib/connection';
-import { confirm, showToast, type Question } from '@/lib/prompts';
+import { confirm, hideToastAbout, showToast, type Question } from '@/lib/prompts';
 import { refresh } from '@/lib/query-cache';
 import { newClientId } from '@/utils/client-id';
 import { asApiError } from '@/utils/failure';
@@ -72,9 +72,11 @@ export function useRouteWrite<Name extends RouteName>(
   }
 
   async function run(input: Input<Name>): Promise<Output<Name> | undefined> {
+    const about = JSON.stringify([name, input]);
+    hideToastAbout(about);
     return send(input).catch(({ message, retryable }: ApiError) => {
       const action = retryable ? { label: 'Retry', onPress: () => void run(input) } : undefined;
-      showToast(message, { tone: 'danger', action });
+      showToast(message, { tone: 'danger', action, about });
       return undefined;
     });
   }

@@ -14,6 +14,8 @@ interface Toast {
   message: string;
   tone: 'success' | 'danger';
   action?: { label: string; onPress: () => void };
+  /** The write whose failure this marks. */
+  about?: string;
 }
 
 interface Prompts {
@@ -42,6 +44,11 @@ export function inform(title: string, message: string): void {
 
 export function showToast(message: string, options: Partial<Omit<Toast, 'message'>> = {}): void {
   usePrompts.setState({ toast: { message, tone: 'success', ...options } });
+}
+
+/** Takes back the mark on a write that is being tried again, from whichever control. */
+export function hideToastAbout(write: string): void {
+  if (usePrompts.getState().toast?.about === write) hideToast();
 }
 
 export function hideToast(): void {

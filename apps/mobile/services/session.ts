@@ -22,6 +22,7 @@ export async function startSession({ token, account }: { token: string; account:
 /** Forgets the user on this device, which leads to Sign-in. */
 export async function endSession(): Promise<void> {
   usePrompts.getState().question?.answer(false);
+  hideToast();
   useSession.setState({ token: null, landing: null });
   await Promise.all([writeToken(null), eraseCache()]);
 }

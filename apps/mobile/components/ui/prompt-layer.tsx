@@ -3,7 +3,7 @@ import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { paletteStyles } from '@/hooks/use-palette';
+import { paletteStyles, usePalette } from '@/hooks/use-palette';
 import { hideToast, usePrompts } from '@/lib/prompts';
 import { Button } from './button';
 import { Card } from './card';
@@ -78,6 +78,7 @@ function ConfirmDialog(): ReactElement | null {
 
 function ToastBar(): ReactElement | null {
   const styles = useStyles();
+  const { tones } = usePalette();
   const { top } = useSafeAreaInsets();
   const toast = usePrompts((state) => state.toast);
   useEffect(() => {
@@ -90,22 +91,23 @@ function ToastBar(): ReactElement | null {
   }, [toast]);
   if (!toast) return null;
   const { message, tone, action } = toast;
-  // A passing toast covers only the title. One that stays leaves Back within reach.
+  const { ink, fill } = tones[tone];
+  // A passing toast covers the header and lets taps through. One that stays leaves Back within reach.
   const drop = action ? 64 : space.xs;
   return (
     <View style={[styles.toastLane, { top: top + drop }]}>
-      <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
-        <Icon
-          name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
-          ink={tone === 'danger' ? 'danger' : 'accent'}
-        />
-        <Text variant="label" style={styles.message}>
+      <View
+        role="alert"
+        style={[styles.toast, { backgroundColor: fill, borderColor: ink }, !action && styles.untouchable]}
+      >
+        <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={ink} />
+        <Text variant={action ? 'small' : 'label'} style={styles.message}>
           {message}
         </Text>
         {action && (
           <Button
             compact
-            variant="tinted"
+            variant="outlined"
             label={action.label}
             onPress={() => {
               hideToast();
@@ -113,7 +115,11 @@ function ToastBar(): ReactElement | null {
             }}
           />
         )}
-        {action && <IconButton variant="plain" icon="close" label="Dismiss" onPress={hideToast} />}
+        {action && (
+          <View style={styles.dismiss}>
+            <IconButton variant="plain" icon="close" label="Dismiss" onPress={hideToast} />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -144,24 +150,22 @@ const useStyles = paletteStyles((colors) => ({
   answer: { flexGrow: 1 },
   toastLane: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
-    alignItems: 'center',
+    left: space.md,
+    right: space.md,
     pointerEvents: 'box-none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: size.touch + space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.card,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.row,
     borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
     boxShadow: `0 8px 24px -8px ${colors.scrim}`,
   },
   untouchable: { pointerEvents: 'none' },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
+  dismiss: { marginLeft: -space.sm, marginRight: -space.md },
 }));
