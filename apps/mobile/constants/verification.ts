@@ -10,6 +10,14 @@ interface Standing {
   icon: IconName;
 }
 
+/** What stands by a control that is off until approval. An approved worker meets it only on a stale screen. */
+export const HOLD_UPS: Record<VerifyStatus, string> = {
+  none: 'Verification needed',
+  pending: 'Verification pending',
+  approved: 'Verification pending',
+  rejected: 'Verification rejected',
+};
+
 /** How each status of a worker's verification is put to them. */
 export const STANDINGS: Record<VerifyStatus, Standing> = {
   none: {

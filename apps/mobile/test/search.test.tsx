@@ -51,6 +51,13 @@ it('turns the request off for a worker who is not yet approved', async () => {
   await seePath('/verification');
 });
 
+it('does not call a verification pending before any documents are sent', async () => {
+  const [student, worker] = await Promise.all([world.student(), world.unverifiedWorker()]);
+  await openApp(`/people/${student.id}`, worker);
+  await press('Verification needed');
+  await seePath('/verification');
+});
+
 it('follows a request from sent to withdrawn, and a pause', async () => {
   const [student, worker] = await Promise.all([world.student(), world.worker()]);
   await student.call('sendRequest', { body: { toId: worker.id, presetId: 1 } });
@@ -102,6 +109,17 @@ it('takes a blocked person out of Search, and brings them back on Unblock', asyn
   await press('Back');
   await press('Search', 'tab');
   await see(displayName);
+});
+
+it('takes back a failure’s Retry once the same write is made again', async () => {
+  const student = await world.student();
+  await openApp('/my-page', student);
+  await failOnce(student, 'updateSettings');
+  await press('Pause requests and offers', 'switch');
+  await see('Retry');
+  await press('Pause requests and offers', 'switch');
+  await waitFor(async () => expect((await student.call('getAccount')).paused).toBe(true));
+  await seeNo('Retry');
 });
 
 it('moves a switch back when its save fails, and forward on Retry', async () => {

@@ -11,7 +11,7 @@ const NOTES: Record<ClosedState, ComponentProps<typeof Callout>> = {
     action: { label: 'Blocked users', onPress: () => router.push('/blocked') },
   },
   not_verified: {
-    title: 'Verification pending',
+    title: 'You are not verified',
     message: 'You can write again once a moderator has approved your documents.',
     action: { label: 'See status', onPress: () => router.push('/verification') },
   },

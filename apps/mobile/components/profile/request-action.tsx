@@ -2,7 +2,9 @@ import type { PersonDetail } from '@alumni/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, Row, Text } from '@/components/ui';
+import { HOLD_UPS, STANDINGS } from '@/constants/verification';
 import { useRequestAnswers } from '@/hooks/talks/use-request-answers';
+import { useProfile } from '@/hooks/use-account';
 import { useOnline } from '@/lib/connection';
 import { promptForPremium } from '@/lib/premium-prompt';
 import { formatDay } from '@/utils/dates';
@@ -55,6 +57,7 @@ function PendingRequest({ id, name, sent }: { id: string; name: string; sent: bo
 
 /** A profile's main action, which follows from where the viewer stands with the person. */
 export function RequestAction({ person: { id, name, relation } }: { person: PersonDetail }): ReactElement {
+  const { verifyStatus } = useProfile();
   switch (relation.state) {
     case 'self':
       return (
@@ -74,8 +77,8 @@ export function RequestAction({ person: { id, name, relation } }: { person: Pers
           <Button
             compact
             variant="plain"
-            icon="hourglass-outline"
-            label="Verification pending"
+            icon={STANDINGS[verifyStatus].icon}
+            label={HOLD_UPS[verifyStatus]}
             onPress={() => router.push('/verification')}
           />
           <SendRequest />

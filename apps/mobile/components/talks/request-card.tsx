@@ -3,6 +3,7 @@ import { radius, space, type Tone } from '@alumni/palette';
 import type { ReactElement } from 'react';
 import { PersonLink } from '@/components/profile/person-line';
 import { Badge, Button, Card, Row, Text } from '@/components/ui';
+import { HOLD_UPS } from '@/constants/verification';
 import { useRequestAnswers } from '@/hooks/talks/use-request-answers';
 import { useAccount, useProfile } from '@/hooks/use-account';
 import { paletteStyles } from '@/hooks/use-palette';
@@ -18,7 +19,8 @@ const STATES: Record<RequestState, { label: string; tone: Tone }> = {
 
 function Answers({ request }: { request: TalkRequest }): ReactElement {
   const received = request.toId === useAccount().id;
-  const mayAccept = mayParticipate(useProfile());
+  const profile = useProfile();
+  const mayAccept = mayParticipate(profile);
   const { accept, decline, withdraw } = useRequestAnswers(request.id, request.other.name);
   if (!received) return <Button compact variant="outlined" label="Withdraw" {...withdraw} />;
   return (
@@ -27,7 +29,7 @@ function Answers({ request }: { request: TalkRequest }): ReactElement {
       <Button
         compact
         grow
-        label={mayAccept ? 'Accept' : 'Verification pending'}
+        label={mayAccept ? 'Accept' : HOLD_UPS[profile.verifyStatus]}
         {...accept}
         disabled={accept.disabled || !mayAccept}
       />
@@ -50,7 +52,7 @@ export function RequestCard({ request }: { request: TalkRequest }): ReactElement
             : `Sent ${formatRecent(request.createdAt)}`}
         </Text>
       </Row>
-      {state === 'pending' && <Answers key={request.id} request={request} />}
+      {state === 'pending' && <Answers request={request} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { formatRecent } from '@/utils/dates';
 const STATE_LABELS: Record<Thread['state'], string | null> = {
   open: null,
   blocked_by_you: 'Blocked',
-  not_verified: 'Verification pending',
+  not_verified: 'You are not verified',
   unavailable: 'Unavailable',
   withdrawn: null,
 };

@@ -9,7 +9,7 @@ const OBSTACLES: Record<Relation['state'], string | null> = {
   open: null,
   received: null,
   self: 'This is your own profile',
-  not_verified: 'Verification pending',
+  not_verified: 'You can send requests once you are verified',
   premium_required: 'Requests between students need Premium',
   paused: 'They have paused new requests',
   talking: 'You are already talking',
