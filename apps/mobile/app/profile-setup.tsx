@@ -23,8 +23,8 @@ export default function ProfileSetup(): ReactElement {
       <ProfileFields form={form} />
       <Card>
         <Button
+          compact
           variant="tinted"
-          icon="shield-checkmark-outline"
           label="Read the rules and privacy notice"
           onPress={() => router.push('/rules')}
         />

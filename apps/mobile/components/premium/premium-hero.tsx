@@ -53,7 +53,7 @@ export function PremiumHero(): ReactElement {
   const secondary = { compact: true, variant: 'outlined', disabled } as const;
   return (
     <View role="group" aria-label="Premium" style={styles.hero}>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.status}>
         <Row wrap>
           <Icon name="sparkles" ink="accent" />
           <Text variant="section">Premium</Text>
@@ -97,6 +97,7 @@ export function PremiumHero(): ReactElement {
 }
 
 const useStyles = paletteStyles((colors) => ({
+  status: { paddingBottom: space.xs },
   hero: {
     gap: space.sm,
     padding: space.gutter,

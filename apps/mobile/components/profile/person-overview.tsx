@@ -11,7 +11,7 @@ type Fact = [label: string, value: string];
 function tilesOf({ employment, rating, gradYear }: PersonDetail): Fact[] {
   if (!employment) return [];
   return [
-    rating.count > 0 ? ['Rating', formatRating(rating)] : [formatRating(rating), '–'],
+    ['Rating', rating.count > 0 ? formatRating(rating) : 'None yet'],
     ['Joined', String(employment.joinYear)],
     ['Graduated', String(gradYear)],
   ];

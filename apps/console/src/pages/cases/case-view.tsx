@@ -97,7 +97,7 @@ export function CaseView({ id, onDecided }: CaseViewProps): ReactElement {
               ) : (
                 <Outcome detail={detail} />
               )}
-              <AuthorHistory id={detail.authorId} shownCaseId={id} />
+              {detail.around.length > 0 && <AuthorHistory id={detail.authorId} shownCaseId={id} />}
             </>
           }
         >
@@ -107,7 +107,12 @@ export function CaseView({ id, onDecided }: CaseViewProps): ReactElement {
               <blockquote>{detail.question.removed ? <em>Removed</em> : detail.question.text}</blockquote>
             </Card>
           )}
-          {detail.around.length > 0 && <Conversation detail={detail} />}
+          {/* With no conversation to fill this column, the history comes up here, into view. */}
+          {detail.around.length > 0 ? (
+            <Conversation detail={detail} />
+          ) : (
+            <AuthorHistory id={detail.authorId} shownCaseId={id} />
+          )}
         </Columns>
       )}
     </Loaded>

@@ -44,7 +44,7 @@ export default function PersonProfile(): ReactElement {
         empty={{
           icon: 'star-outline',
           tone: 'neutral',
-          title: 'Nothing here yet',
+          title: 'No reviews yet',
           message: 'Students can write a review after a completed visit.',
         }}
       />
