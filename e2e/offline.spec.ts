@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { type Fault, unique } from '../apps/server/test/world';
 import { expect, test } from './support/fixtures';
 import { button, composer, input, message } from './support/steps';
@@ -67,6 +67,42 @@ test('after a restart with no network, every list comes from the cache and nothi
 
   await page.unrouteAll();
   await expect(banner(page)).toHaveCount(0);
+});
+
+test('after a restart with no network, the stored list refuses in a chat, a comment and a form', async ({
+  world,
+  phoneOf,
+}) => {
+  const { student, worker } = await world.talk();
+  const asked = unique();
+  await worker.call('createPost', { body: { text: asked } });
+  const page = await phoneOf(student);
+  for (const stored of [asked, 'idiot', 'May I ask'])
+    await expect
+      .poll(() => page.evaluate((text) => JSON.stringify(localStorage).includes(text), stored))
+      .toBe(true);
+  await restartWithoutServer(page);
+  await expect(banner(page)).toBeVisible();
+
+  async function expectRefusalIn(box: Locator) {
+    const refusal = page.getByRole('alert').filter({ hasText: /Slander is against.*idiot/ });
+    await box.fill('You are an idiot');
+    await expect(refusal).toBeVisible();
+    await expect(box).toHaveValue('You are an idiot');
+    await box.clear();
+    await expect(refusal).toBeHidden();
+  }
+
+  await openTab(page, 'Talks');
+  await page.getByRole('button', { name: 'May I ask' }).click();
+  await expectRefusalIn(composer(page));
+  await button(page, 'Back').click();
+  await openTab(page, 'Timeline');
+  await page.getByRole('link', { name: asked }).click();
+  await expectRefusalIn(input(page, 'Your comment'));
+  await button(page, 'Back').click();
+  await button(page, 'Ask a question').click();
+  await expectRefusalIn(input(page, 'Your question'));
 });
 
 test('a write whose answer was lost is marked, and Retry does it only once', async ({ world, phoneOf }) => {

@@ -35,6 +35,7 @@ export interface CheckedForm<
   Typed extends FieldValues,
   Valid extends FieldValues = FieldValues,
 > extends UseFormReturn<Typed, unknown, Valid> {
+  schema: z.ZodType;
   submit: () => void;
   busy: boolean;
   /** The last failure that no field on screen shows. */
@@ -91,5 +92,5 @@ export function useCheckedForm<Typed extends FieldValues, Valid extends FieldVal
     underWay.current = false;
   }
 
-  return { ...form, submit: () => void submit(), busy: isSubmitting, failure, leave, shownFields };
+  return { ...form, schema, submit: () => void submit(), busy: isSubmitting, failure, leave, shownFields };
 }

@@ -35,6 +35,11 @@ function currentChecker(): Checker {
   return compiled.checker;
 }
 
+/** Why a send would be refused. Nothing has been tried yet, so the server is not told. */
+export function foreseeRefusal(schema: z.ZodType, value: unknown): string | undefined {
+  return refusalOf(screenFields(schema, value, currentChecker()))?.message;
+}
+
 // The server counts refusals of different texts, so the same text goes under the same id.
 const refusalIds = new Map<string, string>();
 onSessionEnd(() => refusalIds.clear());

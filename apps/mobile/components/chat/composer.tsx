@@ -54,7 +54,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
   const { quiet } = usePalette();
   const online = useOnline();
   const composer = useComposer(thread.id);
-  const { draft, edit } = composer;
+  const { draft, refusal, edit } = composer;
   const upload = useUpload(thread.id, (attachment) => edit({ attachment, refusal: null }));
   const [attaching, setAttaching] = useState(false);
   const [focused, setFocused] = useState(false);
@@ -69,7 +69,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
   return (
     <>
       <OtherWindowNote />
-      {draft.refusal ? <FailureLine message={draft.refusal} /> : <Shortcuts thread={thread} />}
+      {refusal ? <FailureLine message={refusal} /> : <Shortcuts thread={thread} />}
       <UploadStatus
         upload={upload}
         attachment={draft.attachment}
@@ -91,7 +91,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
           {...platform}
           multiline
           aria-label="Message"
-          aria-invalid={!!draft.refusal}
+          aria-invalid={!!refusal}
           placeholder="Write a message"
           placeholderTextColor={quiet}
           maxFontSizeMultiplier={2}
@@ -99,7 +99,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
           onChangeText={(text) => edit({ text, refusal: text ? draft.refusal : null })}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, focused && field.focused, !!draft.refusal && field.invalid, platform.style]}
+          style={[styles.input, focused && field.focused, !!refusal && field.invalid, platform.style]}
         />
         <IconButton variant="filled" icon="arrow-up" label="Send" disabled={!sendable} onPress={send} />
       </Row>

@@ -1,5 +1,5 @@
 import { use, useEffect, type ReactElement } from 'react';
-import { useController, type FieldValues, type Path, type PathValue } from 'react-hook-form';
+import { useController, useWatch, type FieldValues, type Path, type PathValue } from 'react-hook-form';
 import {
   Button,
   Column,
@@ -10,6 +10,7 @@ import {
   type TextFieldProps,
 } from '@/components/ui';
 import type { CheckedForm } from '@/hooks/use-checked-form';
+import { useOfflineRefusal } from '@/hooks/use-offline-refusal';
 import { useOnline } from '@/lib/connection';
 
 interface Named<Typed extends FieldValues, Valid extends FieldValues, Name extends Path<Typed>> {
@@ -63,14 +64,30 @@ export function FormText<Typed extends FieldValues, Valid extends FieldValues>({
   );
 }
 
-/** The form's failure with its retry, and its main button, which is off while offline. */
+/** The failure that no field shows, with its retry, or a refusal foreseen while offline. */
+export function FormFailure<Typed extends FieldValues, Valid extends FieldValues>({
+  form: { schema, control, failure, submit },
+}: {
+  form: CheckedForm<Typed, Valid>;
+}): ReactElement {
+  const online = useOnline();
+  const foreseen = useOfflineRefusal(schema, useWatch({ control }));
+  return (
+    <FailureLine
+      message={foreseen ?? failure?.message}
+      onRetry={failure?.retryable && online ? submit : undefined}
+    />
+  );
+}
+
+/** The form's failure, and its main button, which is off while offline. */
 export function FormSubmit<Typed extends FieldValues, Valid extends FieldValues>({
   form,
   disabled,
   ...button
 }: { form: CheckedForm<Typed, Valid> } & Omit<ButtonProps, 'onPress' | 'busy'>): ReactElement {
   const online = useOnline();
-  const { failure, submit, busy } = form;
+  const { submit, busy } = form;
   const { submitCount } = form.formState;
   const faults = use(FaultsContext);
   // In a long form, the field at fault may be out of sight.
@@ -79,7 +96,7 @@ export function FormSubmit<Typed extends FieldValues, Valid extends FieldValues>
   }, [submitCount, faults]);
   return (
     <Column gap="sm">
-      <FailureLine message={failure?.message} onRetry={failure?.retryable && online ? submit : undefined} />
+      <FormFailure form={form} />
       <Button {...button} busy={busy} disabled={disabled || !online} onPress={submit} />
     </Column>
   );

@@ -3,8 +3,8 @@ import { size } from '@alumni/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { composerInputProps } from '@/components/chat/composer-input';
-import { FormField } from '@/components/form';
-import { Column, FailureLine, FieldNote, IconButton, Row, TextField } from '@/components/ui';
+import { FormFailure, FormField } from '@/components/form';
+import { Column, FieldNote, IconButton, Row, TextField } from '@/components/ui';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { showToast } from '@/lib/prompts';
@@ -19,16 +19,13 @@ export function CommentComposer({ post }: { post: Post }): ReactElement {
     onDone: () => showToast('Comment posted.'),
     clearOnDone: true,
   });
-  const { failure, submit } = form;
+  const { submit } = form;
   const platform = composerInputProps(submit);
   return (
     <FormField form={form} name="text">
       {({ value, onChange, error }, focusRef) => (
         <>
-          <FailureLine
-            message={failure?.message}
-            onRetry={failure?.retryable && !write.disabled ? submit : undefined}
-          />
+          <FormFailure form={form} />
           <Row style={styles.line}>
             <Column grow>
               <TextField

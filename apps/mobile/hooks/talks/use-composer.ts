@@ -1,10 +1,12 @@
 import { ApiError, hasContent, messageInput } from '@alumni/contract';
+import { useOfflineRefusal } from '@/hooks/use-offline-refusal';
 import { canSend, EMPTY_DRAFT, type Draft } from '@/lib/talks/talk-store';
 import { refuseText } from '@/services/screening';
 import { useTalkClient, useTalks } from './use-talks';
 
 interface Composer {
   draft: Draft;
+  refusal: string | null;
   /** Connected and caught up. */
   ready: boolean;
   hasContent: boolean;
@@ -19,6 +21,7 @@ export function useComposer(threadId: string): Composer {
   const ready = useTalks((state) => canSend(state, threadId));
   const edit = (change: Partial<Draft>): void => client.editDraft(threadId, change);
   const message = { text: draft.text, attachmentUrl: draft.attachment?.url };
+  const foreseen = useOfflineRefusal(messageInput, message);
 
   function send(): boolean {
     if (!ready || !hasContent(message)) return false;
@@ -30,5 +33,5 @@ export function useComposer(threadId: string): Composer {
     return !refusal && client.sendDraft(threadId);
   }
 
-  return { draft, ready, hasContent: hasContent(message), edit, send };
+  return { draft, refusal: foreseen ?? draft.refusal, ready, hasContent: hasContent(message), edit, send };
 }
