@@ -22,7 +22,7 @@ test('Search scrolls on past its first page, in a browser that is never idle', a
   }).toPass({ timeout: 30_000 });
 });
 
-test('a search stays in the address through a reload, and leaves it when cleared', async ({
+test('a search stays in the address through another tab and a reload, and leaves it when cleared', async ({
   world,
   phoneOf,
 }) => {
@@ -37,6 +37,8 @@ test('a search stays in the address through a reload, and leaves it when cleared
   await page.getByRole('searchbox').fill(university);
   await expect(page).toHaveURL(new RegExp(`university=${university}`));
 
+  for (const name of ['Timeline', 'Search']) await page.getByRole('tab', { name }).click();
+  await expect(page).toHaveURL(new RegExp(`university=${university}`));
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue(university);
   await expect(page.getByRole('button', { name: /Peer/ })).toHaveText([/Aiko Peer/]);

@@ -58,13 +58,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     : {};
 
   function open({ route }: TabItem): void {
+    const own = state.routes.find(({ name }) => name === route);
     // A list listens for this, to scroll to its top when its own tab is tapped.
     navigation.emit({
       type: 'tabPress',
-      target: state.routes.find(({ name }) => name === route)?.key,
+      target: own?.key,
       canPreventDefault: true,
     });
-    navigation.navigate(route);
+    // Its parameters hold the segment or search that it was left on.
+    navigation.navigate(route, own?.params);
   }
 
   return (
