@@ -11,7 +11,7 @@ import { type Actor, World } from '../../apps/server/test/world';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export type RunningServer = Awaited<ReturnType<typeof spawnTestServer>>;
+type RunningServer = Awaited<ReturnType<typeof spawnTestServer>>;
 
 /** A server with nobody on it, for a test that must not share the worker's. */
 export function startEmptyServer(...flags: '--demo'[]) {

@@ -16,7 +16,7 @@ import { useAccount, useProfile } from '@/hooks/use-account';
 import { useRouteQuery } from '@/hooks/use-route-query';
 import { useRouteWrite } from '@/hooks/use-route-write';
 import { promptForPremium } from '@/lib/premium-prompt';
-import { confirm, inform, showToast } from '@/lib/prompts';
+import { confirm, inform } from '@/lib/prompts';
 import { queryClient, routeKey } from '@/lib/query-cache';
 import { REQUEST_ROUTES } from '@/lib/stale-routes';
 
@@ -36,7 +36,6 @@ async function agreesToPay({ points, isPremium }: Account): Promise<boolean> {
 function leaveAfter({ id, threadId, toId }: TalkRequest): void {
   askToNotify();
   if (threadId) return router.replace(`/threads/${threadId}`);
-  showToast('Request sent.');
   // On a slow connection the profile would offer to send it again until its fresh answer came.
   queryClient.setQueryData<PersonDetail>(
     routeKey('getPerson', { params: { id: toId } }),

@@ -30,7 +30,7 @@ function upsert(messages: readonly Message[], incoming: readonly Message[]): rea
 }
 
 /** A change to a message before the window is let go: showing it would hide the gap between them. */
-export function withMessages(log: ThreadLog, incoming: readonly Message[]): ThreadLog {
+function withMessages(log: ThreadLog, incoming: readonly Message[]): ThreadLog {
   const floor = (log.hasEarlier && log.messages[0]?.sentAt) || '';
   const inWindow = incoming.filter((message) => message.sentAt >= floor);
   const messages = upsert(log.messages, inWindow);
