@@ -2,6 +2,7 @@ import { concernAt, type Concern } from './findings';
 import {
   endsClause,
   isDenied,
+  isInsulting,
   isQuoted,
   isSaidOutright,
   isSupposed,
@@ -57,6 +58,10 @@ function aimOf(reading: Reading, word: Word): Aim {
   // 「豚骨」 and 「ゴミ箱」 are other words.
   return cue === 'you' || reading.text.kind(word.to) === KANJI ? 'unclear' : 'perhapsReader';
 }
+
+/** Whether an insulting word is denied, or said of the writer. */
+export const hurtsNobody = (reading: Reading, word: Word): boolean =>
+  isInsulting(word) && aimOf(reading, word) === 'nobody';
 
 /** Fields that hold a name, where one bare word proves nothing: Morón is a city. */
 const holdsName = (surface: Surface): boolean => surface === 'profile' || surface === 'visit';

@@ -10,6 +10,8 @@ const MOST_FILLERS = 5;
 const SUBJECTS: readonly Cue[] = ['youAre', 'you', 'rudeYou', 'selfIs', 'pointer', 'denial'];
 const INSULTING = ['insult', 'jab', 'swear'];
 
+export const isInsulting = ({ meaning }: Word): boolean => INSULTING.includes(meaning.context ?? '');
+
 /** Of the ranges that end just before `at` in the same sentence, the longest that `fits`. */
 function endingAt<Found extends Range>(
   reading: Reading,
@@ -35,7 +37,7 @@ export function subjectOf(reading: Reading, word: Range): Hint | undefined {
     const subject = endingAt(reading, reading.hints, at, (hint) => SUBJECTS.includes(hint.meaning));
     const filler =
       endingAt(reading, reading.hints, at, (hint) => hint.meaning === 'filler') ??
-      endingAt(reading, reading.words, at, (other) => INSULTING.includes(other.meaning.context ?? ''));
+      endingAt(reading, reading.words, at, isInsulting);
     if (!filler || (subject && subject.from <= filler.from)) return subject;
     at = filler.from;
   }
@@ -64,7 +66,7 @@ const JAPANESE_ENDING =
 export function endsClause(reading: Reading, word: Word): boolean {
   const { text, words } = reading;
   const next = words[firstFrom(words, word.to)];
-  if (next && next.from <= word.to + 1 && INSULTING.includes(next.meaning.context ?? '')) return true;
+  if (next && next.from <= word.to + 1 && isInsulting(next)) return true;
   if (!isSpacedLetter(text.kind(word.from))) return JAPANESE_ENDING.test(text.slice(word.to, word.to + 12));
   const after = text.slice(word.to, word.to + 40);
   return ENGLISH_ENDING.test(after) || PERSON.test(after);

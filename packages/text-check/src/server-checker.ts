@@ -8,6 +8,7 @@ import { DEALING_CUES } from './lexicon/cues/dealings';
 import { MEETING_CUES } from './lexicon/cues/meeting';
 import { SEXUAL_CUES } from './lexicon/cues/sexual';
 import { SLANDER_CUES } from './lexicon/cues/slander';
+import { SMALL_TALK_CUES } from './lexicon/cues/small-talk';
 import { SOLICITATION_CUES } from './lexicon/cues/solicitation';
 import { TALK_CUES } from './lexicon/cues/talk';
 import { Model, type Weights } from './model/model';
@@ -17,6 +18,7 @@ import type { ListEntry, ServerChecker } from './types';
 const ALL_CUES = cueTerms([
   ...REFUSAL_CUES,
   TALK_CUES,
+  SMALL_TALK_CUES,
   CONTACT_CUES,
   MEETING_CUES,
   SEXUAL_CUES,

@@ -6,8 +6,9 @@ const WHAT = 'a home address';
 
 const STREET =
   /^(?:[a-z]? (?:(?!(?:the|from|to|on|of|down|up|mins?|minutes) )[a-z]+ ){1,3}(?:street|st|road|rd|avenue|ave|lane|ln|drive|dr|boulevard|blvd|court|terrace|close|way)\b|[ -]?chome|丁目[\d一二三四五六七八九十]+(?:[-ーの番]\d+)*|番地|番\d+号)/;
-const BLOCK_AND_LOT = /^\d{1,2}[-ーの]\d{1,2}(?:[-ーの]\d{1,4}){1,2}$/;
-const TOWN_AND_LOT = /[市区町村][^\d ]{0,8}\d{1,4}[-ーの]\d{1,3}$/;
+/** In Latin letters the room comes first: "207, 4-3-2 Wakaba". */
+const BLOCK_AND_LOT = /^(?:\d{3,4},? )?\d{1,2}[-ーの]\d{1,2}(?:[-ーの]\d{1,4}){1,2}$/;
+const TOWN_AND_LOT = /[市区町村][^\d ]{0,8}\d{1,4}(?:[-ーの]\d{1,4}){1,3}$/;
 const ROOM =
   /\d ?号室|(?:\bapt|\bapartment|\bflat)\.? ?#?\d|(?:はいつ|こーぽ|めぞん|あぱーと|まんしょん|荘)[^\d ]{0,8} ?\d{3}/;
 

@@ -23,8 +23,7 @@ export function emailAt({ text }: Reading, at: number): Detail | null {
   const name = NAME_BEFORE.exec(text.slice(at - 44, at));
   if (!name || /^\d+(?:\.\d+)+$/.test(name[0])) return null;
   // "Engineer @ Example.com" names an employer.
-  const isEmployer =
-    name[0].endsWith(' ') && /^[a-z]+ $/.test(name[0]) && !new RegExp(PROVIDER).test(domain[0]);
+  const isEmployer = /^[a-z]{2,} $/.test(name[0]) && !new RegExp(PROVIDER).test(domain[0]);
   return detailAt({ from: at - name[0].length, to: at + 1 + domain[0].length }, WHAT, !isEmployer);
 }
 

@@ -17,6 +17,7 @@ const isBusinessLine = (groups: DigitGroup[]): boolean => /^0(?:120|570|800$)/.t
 const YEAR = /^(?:19[5-9]|20[0-4])\d$/;
 const AMOUNT_AFTER =
   /^ ?(?:円|万|億|人|名|件|株|点|%|yen|jpy|usd|dollars|people|users|units|shares|views|points)/;
+const MOBILE_REST = /^(?:\D{1,30}\d{4}){2}(?!\d)/;
 const IN_LINK = /(?:https?:|www\.|\.[a-z]{2,4}\/)[!-~]*$/;
 
 /** Dates, years, clock times and figures with thousands separators. */
@@ -103,8 +104,15 @@ const NAMED: [cue: Cue, what: string, digits: number][] = [
   ['phone', PHONE, 10],
 ];
 
+/** A mobile number with words between its parts: "it starts 080, the middle is 1234 and it ends 5678". */
+function scatteredMobile({ text }: Reading, run: DigitRun): Detail | null {
+  const rest = /^0[789]0$/.test(run.digits) && MOBILE_REST.exec(text.slice(run.to, run.to + 70));
+  return rest ? detailAt(widened(run, 0, rest[0].length), PHONE, false) : null;
+}
+
 export function numberIn(reading: Reading, run: DigitRun): Detail | null {
   const { text } = reading;
+  if (run.digits.length === 3) return scatteredMobile(reading, run);
   if (run.digits.length < FEWEST_DIGITS || /^0+$|^0?123456789(?:10)?$/.test(run.digits)) return null;
   const before = text.slice(run.from - 80, run.from);
   if (IN_LINK.test(before) || /[¥$£€] ?$/.test(before)) return null;

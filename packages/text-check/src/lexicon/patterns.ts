@@ -107,12 +107,12 @@ export const PATTERNS: Pattern[] = [
     across: true,
     unless: ['declining', 'topic'],
   }),
-  ...under('solicitation', 'Seems to be prize spam.', {
-    anchor: 'prize',
-    near: [['massMessage', 'urgency']],
-    across: true,
-    unless: ['topic', 'careerTalk'],
-  }),
+  ...under(
+    'solicitation',
+    'Seems to be spam.',
+    { anchor: 'prize', near: [['urgency']], across: true, unless: ['topic', 'careerTalk'] },
+    { anchor: 'massMessage', unless: ['topic', 'careerTalk'] },
+  ),
   ...under('solicitation', 'Seems to ask for money.', {
     anchor: 'begging',
     near: [['money']],

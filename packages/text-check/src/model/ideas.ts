@@ -1,9 +1,9 @@
+import { hurtsNobody } from '../contexts';
 import type { Cue } from '../lexicon/cues';
 import { GRAMMAR_CUES } from '../lexicon/cues/context';
 import type { Match } from '../match/term';
-import type { Reading } from '../reading';
+import type { Hint, Reading, Word } from '../reading';
 import type { Range } from '../text/folded-text';
-import type { ListEntry } from '../types';
 import { mix } from './buckets';
 import type { Segment } from './segments';
 
@@ -16,6 +16,8 @@ export interface Idea {
   isSuspect: boolean;
   /** Colours the sentences on either side too. */
   carries: boolean;
+  /** What it adds to each log odds of its window, beyond what the model has learned. */
+  tilt: number;
 }
 
 const UNUSED = [...Object.keys(GRAMMAR_CUES), 'spelledDigit', 'mailDomain'];
@@ -33,6 +35,16 @@ const MILD: readonly string[] = [
   'favour', 'course', 'urgency', 'photo', 'formalPhoto', 'evening', 'likening', 'sum', 'dwelling', 'kin',
 ] satisfies Cue[];
 
+/** Little small talk may be trained on, so the model cannot learn how much safer it is than talk aimed at the reader. */
+const TILTS: Partial<Record<string, number>> = {
+  chatting: -1.5,
+  pastime: -1.5,
+  harmlessInsult: -1,
+  addressee: 0.7,
+  careerTalk: 0.5,
+  favour: 0.5,
+} satisfies Partial<Record<Cue | 'harmlessInsult', number>>;
+
 export const hashOf = (name: string): number =>
   [...name].reduce((hash, letter) => mix(hash, letter.charCodeAt(0)), 7);
 
@@ -43,14 +55,24 @@ function ideaNamed(name: string): Idea | null {
   if (idea === undefined) {
     const isTelling = !COMMON.includes(name);
     const isSuspect = isTelling && !MILD.includes(name);
-    idea = { hash: hashOf(name), isTelling, isSuspect, carries: CARRYING.includes(name) };
+    idea = {
+      hash: hashOf(name),
+      isTelling,
+      isSuspect,
+      carries: CARRYING.includes(name),
+      tilt: TILTS[name] ?? 0,
+    };
     known.set(name, idea);
   }
   return idea;
 }
 
-const ideaOfWord = ({ rule, context }: ListEntry): Idea | null =>
-  context ? ideaNamed(`${rule} ${context}`) : null;
+const ideaOfHint = ({ meaning }: Hint): Idea | null => ideaNamed(meaning);
+
+function ideaOfWord(reading: Reading, word: Word): Idea | null {
+  const { rule, context } = word.meaning;
+  return context ? ideaNamed(hurtsNobody(reading, word) ? 'harmlessInsult' : `${rule} ${context}`) : null;
+}
 
 const DISGUISE = ideaNamed('disguise');
 
@@ -65,12 +87,13 @@ function note<Meaning>(
   bySegment: IdeasBySegment,
   segments: readonly Segment[],
   matches: readonly Match<Meaning>[],
-  ideaOf: (meaning: Meaning) => Idea | null,
+  ideaOf: (match: Match<Meaning>) => Idea | null,
 ): void {
   let index = 0;
-  for (const { from, to, meaning, likeness } of matches) {
+  for (const match of matches) {
+    const { from, to, likeness } = match;
     while (index < segments.length && from >= (segments[index]?.to ?? 0)) index++;
-    const idea = ideaOf(meaning);
+    const idea = ideaOf(match);
     if (!idea || from < (segments[index]?.from ?? Infinity)) continue;
     const ideas = (bySegment[index] ??= []);
     ideas.push({ from, to, idea });
@@ -80,7 +103,7 @@ function note<Meaning>(
 
 export function ideasIn(reading: Reading, segments: readonly Segment[]): IdeasBySegment {
   const bySegment: IdeasBySegment = new Array<Mention[] | undefined>(segments.length);
-  note(bySegment, segments, reading.hints, ideaNamed);
-  note(bySegment, segments, reading.words, ideaOfWord);
+  note(bySegment, segments, reading.hints, ideaOfHint);
+  note(bySegment, segments, reading.words, (word) => ideaOfWord(reading, word));
   return bySegment;
 }

@@ -80,11 +80,11 @@ export class Model {
         featuresBefore = 0;
         continue;
       }
-      const features = this.wording.fill(reading.text, segments[last] as Segment);
-      this.sum(last % 2, this.wording.buckets, features);
+      const features = this.read(reading, segments, last);
       const isHopeful: boolean = this.weigh(outline, last, last, features) > HOPELESS;
       visit(last, last, this.scores);
-      if (featuresBefore > 0 && (isHopeful || wasHopeful)) {
+      if (last > 0 && (isHopeful || wasHopeful)) {
+        featuresBefore ||= this.read(reading, segments, last - 1);
         this.weigh(outline, last - 1, last, featuresBefore + features);
         visit(last - 1, last, this.scores);
       }
@@ -119,6 +119,13 @@ export class Model {
     });
   }
 
+  /** Sums a segment's wording, and returns how many features it has. */
+  private read({ text }: Reading, segments: readonly Segment[], index: number): number {
+    const features = this.wording.fill(text, segments[index] as Segment);
+    this.sum(index % 2, this.wording.buckets, features);
+    return features;
+  }
+
   /** Fills `scores` for a window whose wording is summed already, and returns the highest. */
   private weigh(outline: Outline, first: number, last: number, features: number): number {
     const { sums, scores } = this;
@@ -135,7 +142,10 @@ export class Model {
         total += (sums[(index % 2) * HEAD_COUNT + head] ?? 0) * value;
         for (const { rule } of outline.patternsIn(index)) if (rule === HEADS[head]) bonus = PATTERN_BONUS;
       }
-      highest = Math.max(highest, (scores[head] = total * scale + (biases[head] ?? 0) + bonus));
+      highest = Math.max(
+        highest,
+        (scores[head] = total * scale + (biases[head] ?? 0) + bonus + outline.tilt),
+      );
     }
     return highest;
   }

@@ -21,6 +21,8 @@ const mood = new Int32Array(MOOD_MARKS);
 /** A reading as the model takes it: segments, with the ideas and patterns in each. A window is a run of them. */
 export class Outline {
   readonly segments: readonly Segment[];
+  /** The sum of the tilts of the ideas in the window last filled. */
+  tilt = 0;
   private readonly ideas: IdeasBySegment;
   private readonly patterns: (Concern[] | undefined)[];
 
@@ -69,8 +71,10 @@ export class Outline {
     for (let mark = 0; mark < MOOD_MARKS; mark++) buckets[count++] = ideaBucket(mood[mark] ?? 0);
 
     const ideas = this.gather(first, last);
+    this.tilt = 0;
     for (let one = 0; one < ideas; one++) {
       const idea = present[one] as Idea;
+      this.tilt += idea.tilt;
       buckets[count++] = ideaBucket(idea.hash);
       if (!idea.isTelling) continue;
       const paired = mix(5, idea.hash);

@@ -19,12 +19,22 @@ export const isSeparator = (kind: number): boolean => kind === SPACE || kind ===
 /** Past this size, a segment ends where people part sentences without a full stop. */
 const SIZE_AT_BREAK = 15;
 
-/** A space does so after an emoji, and after Japanese that is not spaced out letter by letter. */
-const partsSentences = (kinds: Uint8Array, space: number): boolean =>
-  kinds[space - 1] === PICTURE || ((kinds[space - 1] ?? 0) >= HIRAGANA && (kinds[space - 2] ?? 0) >= DIGIT);
+/** Words that take a capital only to open a sentence. */
+const OPENING =
+  /^(?:an?|the|this|that|these|those|there|it|you|your|we|our|my|he|she|they|if|so|but|and|just|no|nobody|not|all|some|what|why|how|who|when|where|is|are|was|were|do|don|does|did|have|can|could|would|will|shall|should|let|please|maybe|come|send|give|go|get|tell|keep|take|join|with|for|in|at|people|women|yes|yeah|oh|ok|okay|well|hi|hey|hello|thanks?)\b/;
+
+/** A space does so after an emoji, after Japanese that is not spaced out letter by letter, and before an opening. */
+function partsSentences(text: FoldedText, space: number): boolean {
+  const before = text.kinds[space - 1] ?? 0;
+  if (before === PICTURE || (before >= HIRAGANA && (text.kinds[space - 2] ?? 0) >= DIGIT)) return true;
+  return (
+    text.isCapital(space + 1) && !text.isCapital(space + 2) && OPENING.test(text.slice(space + 1, space + 8))
+  );
+}
 
 /** Adds the segment at `start`, if it has letters, and returns where the next one starts. */
-function cutOne({ kinds }: FoldedText, start: number, limit: number, segments: Segment[]): number {
+function cutOne(text: FoldedText, start: number, limit: number, segments: Segment[]): number {
+  const { kinds } = text;
   let from = start;
   while (from < limit && isSeparator(kinds[from] ?? 0)) from++;
   const sizes = SIZES;
@@ -37,7 +47,7 @@ function cutOne({ kinds }: FoldedText, start: number, limit: number, segments: S
     const kind = kinds[at++] ?? 0;
     kindsSeen |= 1 << kind;
     size += sizes[kind] ?? 0;
-    if (kind === stop || (kind === space && size > SIZE_AT_BREAK && partsSentences(kinds, at - 1))) break;
+    if (kind === stop || (kind === space && size > SIZE_AT_BREAK && partsSentences(text, at - 1))) break;
     if (size <= SIZE_AT_COMMA) continue;
     if (kind === PAUSE || size >= (kind < DIGIT ? SIZE_AT_SPACE : SIZE_AT_MOST)) break;
   }

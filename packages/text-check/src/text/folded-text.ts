@@ -57,9 +57,11 @@ export class FoldedText {
   private starts = new Int32Array(256);
   private ends = new Int32Array(256);
   private hasAsterisk = false;
+  private typed = '';
 
   read(typed: string): this {
     this.length = 0;
+    this.typed = typed;
     this.hasAsterisk = false;
     this.reserve(typed.length);
     for (let at = this.readPlain(typed, 0); at < typed.length; at = this.readPlain(typed, at)) {
@@ -110,6 +112,11 @@ export class FoldedText {
   hasLetters(from: number, to: number): boolean {
     for (let at = from; at < to; at++) if (isLetter(this.kind(at))) return true;
     return false;
+  }
+
+  isCapital(at: number): boolean {
+    const code = charCodeAt.call(this.typed, this.starts[at] ?? 0);
+    return code >= 0x41 && code <= 0x5a;
   }
 
   /** Where the cells were typed. */

@@ -67,7 +67,13 @@ const RISKY: readonly Cue[] = [
 const isSuspect = (row: Row): boolean =>
   reader.read(row.text).hints.some((hint) => RISKY.includes(hint.meaning));
 
-const IMPORTANCE_OF_KINDS: Record<string, number> = { 'small-talk': 5, disagreement: 4 };
+/** Near misses count for little, since few real lines are one and each pulls against a violation like it. */
+const IMPORTANCE_OF_KINDS: Record<string, number> = {
+  'small-talk': 5,
+  disagreement: 4,
+  honest: 1,
+  'near-miss': 0.7,
+};
 const IMPORTANCE_OF_VIOLATIONS: Record<string, number> = {
   convabuse: 3,
   'sms-spam': 3,
@@ -81,7 +87,7 @@ const IMPORTANCE_OF_VIOLATIONS: Record<string, number> = {
 /** Career talk is scarce and is what the product sees; the largest public sets would drown it out. */
 function importanceOf(row: Row): number {
   // The detectors know numbers; the model would only learn that digits are suspect.
-  if (row.label === 'personal_info' && /\d{3}/.test(row.text.normalize('NFKC'))) return 0;
+  if (row.label === 'personal_info' && /\d.*\d.*\d/.test(row.text.normalize('NFKC'))) return 0;
   if (row.kind) return IMPORTANCE_OF_KINDS[row.kind] ?? 2;
   if (row.set === 'templates') return 1;
   if (row.label !== 'clean') return IMPORTANCE_OF_VIOLATIONS[row.set] ?? 1;

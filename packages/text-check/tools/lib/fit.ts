@@ -5,10 +5,12 @@ import { shuffled } from './random';
 
 export type Fitted = Omit<Weights, 'thresholds'>;
 
-const EPOCHS = 8;
+const EPOCHS = 12;
 const LEARNING_RATE = 0.6;
 /** Damps the first steps of a feature, so that one seen once or twice stays small. */
 const CAUTION = 0.05;
+/** The share of features hidden at each step, so that no lesson rests on one word that other writers will not use. */
+const DROPOUT = 0.3;
 const SMALLEST_ERROR = 0.005;
 
 const HEAD_COUNT = HEADS.length;
@@ -82,6 +84,11 @@ function decidingWindow(
   return windows[strengths.indexOf(Math.max(...strengths))];
 }
 
+function thinned({ wording, ideas }: Window, random: () => number): Window {
+  const isKept = (): boolean => random() >= DROPOUT;
+  return { wording: wording.filter(isKept), ideas: ideas.filter(isKept) };
+}
+
 /** The weights after each epoch but the first are averaged, so that the last few rows do not sway them. */
 export function fit(examples: readonly Example[], random: () => number): Fitted {
   const learner = new Learner();
@@ -89,7 +96,7 @@ export function fit(examples: readonly Example[], random: () => number): Fitted 
   for (let epoch = 0; epoch < EPOCHS; epoch++) {
     for (const example of shuffled(examples, random)) {
       const window = decidingWindow(learner, example, epoch === 0);
-      if (window) learner.learn(window, example.head, example.importance);
+      if (window) learner.learn(thinned(window, random), example.head, example.importance);
     }
     if (epoch > 0)
       learner.weights.forEach((weight, at) => (mean[at] = (mean[at] ?? 0) + weight / (EPOCHS - 1)));

@@ -17,7 +17,7 @@ export interface Row {
 export type Split = 'train' | 'dev' | 'test';
 
 /** Their terms allow measuring and setting thresholds, but not training. */
-export const MEASURE_ONLY = ['presidio', 'rpc-work-ja', 'rpc-chat-ja', 'topical-en', 'orgs-ja'];
+const MEASURE_ONLY = ['presidio', 'rpc-work-ja', 'rpc-chat-ja', 'topical-en', 'orgs-ja'];
 
 export const packagePath = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 

@@ -1,6 +1,6 @@
 import { HEADS } from '../../src/model/model';
-import { groupBy, MEASURE_ONLY, type Row } from './rows';
-import { isDisagreement, isEveryday, isHonestCareerTalk, isName } from './targets';
+import { groupBy, type Row } from './rows';
+import { isDisagreement, isEveryday, isName } from './targets';
 
 /** A row as a model that was not trained on it saw it. */
 export interface ScoredRow extends Row {
@@ -11,10 +11,12 @@ export interface ScoredRow extends Row {
 
 /** The share of each kind of clean text that may be caught: a tenth under the targets, for other writers' sake. */
 const FALSE_ALARMS: [(row: Row) => boolean, number][] = [
-  [(row) => isEveryday(row) && MEASURE_ONLY.includes(row.set), 0.0045],
-  [(row) => isEveryday(row) && !MEASURE_ONLY.includes(row.set), 0.0045],
+  // A fifth under, since the lexicon was written with these rows in view.
+  [isEveryday, 0.004],
   [isName, 0.0045],
-  [isHonestCareerTalk, 0.045],
+  // The target is for an even mix of these two.
+  [(row) => row.kind === 'honest', 0.015],
+  [(row) => row.kind === 'near-miss', 0.075],
   [isDisagreement, 0.045],
 ];
 /** Two standard errors lower, so that the share holds on other rows than these. */

@@ -3,7 +3,7 @@ export const CONTEXT_CUES = {
   youAre: `
     (you|u) (are|r), you're, ur, you (really|truly|clearly|obviously|just) are, are (you|u), you must be, you people are
     (君|きみ|キミ|あなた|貴方|あなたたち|君たち|君ら)(は|って|も|みたいな|のような|なんて|なんか|さ|、)`,
-  rudeYou: `お前, おまえ, てめえ, てめー, てめぇ, 貴様, あんた, -あんたい, こいつ, おめえ, おめー`,
+  rudeYou: `お前, おまえ, てめえ, てめー, てめぇ, 貴様, あんた, -あんたい, -ふぁんた, こいつ, おめえ, おめー`,
 
   selfIs: `
     i am, i'm, i was, i've been, i have been, i (feel|felt|look|looked|sound|sounded|seem|seemed|acted) (like|)

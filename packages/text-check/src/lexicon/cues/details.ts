@@ -24,7 +24,7 @@ export const DETAIL_CUES = {
   official: `official, (company|company's|corporate|our|brand|brand's|recruiting|careers) (account|page|instagram|line|twitter), 公式, 採用アカウント, (弊社|当社|会社)の`,
   reference: `
     (meeting|webinar|conference|zoom|teams|job|requisition|applicant|application|candidate|order|booking|tracking|invoice|ticket|reservation|registration|posting|corporate|employee|student|serial|confirmation|case|patent) (id|no|number|code)
-    passcode, order, invoice, isbn, doi, ref, reference, (ミーティング|会議|求人|応募者|zoom)(|の)id, パスコード, (受付|予約|注文|求人|整理|法人|登録|受験|学籍|社員|伝票|追跡|管理|特許|応募|エントリー)(番号|コード)`,
+    passcode, postcode, (postal|zip) code, order, invoice, isbn, doi, ref, reference, (ミーティング|会議|求人|応募者|zoom)(|の)id, パスコード, (郵便|受付|予約|注文|求人|整理|法人|登録|受験|学籍|社員|伝票|追跡|管理|特許|応募|エントリー)(番号|コード)`,
 
   phone: `
     phone, tel, telephone, mobile, cell, (my|this|the) number, (call|text|ring|reach|whatsapp|sms) (me|us), call, txt, digits

@@ -7,6 +7,7 @@ import type { DETAIL_CUES } from './details';
 import type { MEETING_CUES } from './meeting';
 import type { SEXUAL_CUES } from './sexual';
 import type { SLANDER_CUES } from './slander';
+import type { SMALL_TALK_CUES } from './small-talk';
 import type { SOLICITATION_CUES } from './solicitation';
 import type { TALK_CUES } from './talk';
 
@@ -15,6 +16,7 @@ export type Cue = keyof (typeof CONTEXT_CUES &
   typeof GRAMMAR_CUES &
   typeof DETAIL_CUES &
   typeof TALK_CUES &
+  typeof SMALL_TALK_CUES &
   typeof ADVANCE_CUES &
   typeof CONTEMPT_CUES &
   typeof DEALING_CUES &

@@ -13,9 +13,9 @@ export const MEETING_CUES = {
 
   maybePrivate: `
     hotel, -hotel (industry|business|lobby|chain|group|management), at home, my office after, room, suite, upstairs, somewhere (quiet|quieter|private|more private|cozy|cosy|dark), (quiet|quieter|private) (place|spot), in private, privately, behind closed doors
-    ホテル, -ホテル(業界|のロビー|のラウンジ|勤務), 自宅, 家で, マンション, タワマン, 静かな(所|ところ|場所|店|お店), 落ち着(いた|ける)(所|ところ|場所), ゆっくり(でき|話せ|二人|2人), 鍵, 密室, 隠れ家, 手料理
+    ホテル, -ホテル(業界|のロビー|のラウンジ|勤務), 自宅, 家で, -(専門|作|国|起業|投資)家で, マンション, タワマン, 静かな(所|ところ|場所|店|お店), 落ち着(いた|ける)(所|ところ|場所), ゆっくり(でき|話せ|二人|2人), 鍵, 密室, 隠れ家, 手料理
     sofa, couch, living room, balcony, the flat, apartment, condo, cabin, tent, secluded, privacy, (a|the) lock, soundproof, no (other|) people around, front desk, i live (close|near|nearby|right|just|alone), (cook|cooking|make|making) (for you|you dinner|you breakfast|dinner), home cooked, lie down, sing, somewhere (to stay|we can|we won't|nobody|no one|with)
-    玄関, ソファ, ベランダ, リビング, 最寄り(まで|駅まで), 近いし, 会員制, 宿, 旅館, 温泉, サウナ, 一泊, 出張(先|に同行|で来), 防音, 誰も(おらん|いない), 上がって(き|い|く), (ご飯|ごはん|料理|夕飯)(を|)(作って|作る), 歌(い|お|っ), 部屋`,
+    玄関, ソファ, ベランダ, リビング, 最寄り(まで|駅まで), 近いし, 会員制, 宿, -(新|原|合)宿, -宿題, 旅館, 温泉, サウナ, 一泊, 出張(先|に同行|で来), 防音, 誰も(おらん|いない), 上がって(き|い|く), (ご飯|ごはん|料理|夕飯)(を|)(作って|作る), 歌(い|お|っ), 部屋`,
 
   car: `
     (my|the) car, (a|for a) (drive|ride|lift|spin), (drive|driving) you, pick you up, (passenger|back) seat, parking (lot|garage), car park, road trip, take you home
@@ -45,12 +45,15 @@ export const MEETING_CUES = {
     0時(に|集合|から|過ぎ|頃), オール(で|し), 帰れなく, 夜はこれから, 最終の(電車|新幹線), 門限, 夜通し, 一晩中, 真夜中, 閉店後, てっぺん
     (22|23) o'clock, are you still up
     (supper|dinner|drinks|bar) at (ten|eleven|10|11|nine thirty|9:30|half nine), night (10|11|12), (one|two|three|1|2|3) in the morning, late dinner
-    (九|9)時半から(夕食|食事|飲)`,
+    (九|9)時半から(夕食|食事|飲)
+    (finish|free|off|done) (at|after|around) (ten|eleven|10|11), ten to midnight, (half past|quarter past) (ten|eleven) at night
+    終わるのが(十|10|十一|11)時, 上がりが(十|10|十一|11)時
+    にじゅう(に|さん)じ`,
 
   evening: `tonight, this evening, at night, after work, dinner, afterwards, 今夜, 今晩, 夜, 仕事終わり, ディナー, (面談|訪問|面接)の(あと|後), このあと, この後`,
 
   alone: `
-    just (the two of us|us|you and me|you and i), (the|us) two, two of us, (come|be|we're|you|live|home) alone, by yourself, on your own, (wife|girlfriend|roommate|family|husband|partner)('s| is| are) (away|out), (nobody|no one) (else|around|is home), all to ourselves, don't bring
+    just (the two of us|us|you and me|you and i), us two, two of us, (come|be|we're|you|live|home) alone, by yourself, on your own, (wife|girlfriend|roommate|family|husband|partner)('s| is| are) (away|out), (nobody|no one) (else|around|is home), all to ourselves, don't bring
     (二人|2人|ふたり)(きり|っきり|だけ|で), サシで, (一人|1人|ひとり)で(来|きて|おいで), (一人|ひとり)暮らし, (妻|嫁|家族|彼女)(が|は|も)(いない|留守|出張|実家|旅行), 誰も(いない|来ない)
     you and me, you and i, just you, only (you|us), one on one, come (by|on) your(self| own), undisturbed, uninterrupted, leave us (be|alone), 一対一, マンツーマン, 二人(用|分), 2人で, あなただけ`,
 

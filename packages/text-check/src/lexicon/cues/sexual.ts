@@ -13,11 +13,11 @@ export const SEXUAL_CUES = {
   body: `
     legs, thighs, lips, chest, breast, butt, hips, curves, waist, body, -body (language|of|paragraph|text), cleavage, skin, mouth, tongue, eyes, smile, face, hair, voice, perfume, physique
     胸, -胸(を張|に響|に刻|がいっぱい|を借), 脚, 太もも, お尻, おしり, 唇, うなじ, 肌, 身体, カラダ, 体型, 体重, 匂い, 笑顔, 顔, 髪
-    shoulders, abs, muscles, feet, ankles, neck, figure, smell(|ed|s), scent, petite, blush, mole, 腹筋, 筋肉, 華奢, 上目遣い, 生脚, 鎖骨, 二の腕, 腰, 体(の|が|を|で), 乳`,
+    shoulders, abs, muscles, feet, ankles, neck, figure, smell(|ed|s), scent, petite, blush, mole, 腹筋, 筋肉, 華奢, 上目遣い, 生脚, 鎖骨, 二の腕, 腰, 体(の|が|を|で), -(全|実|自|団|具|大|主|媒)体(の|が|を|で), 乳, -(牛|離|豆|授)乳`,
 
   attractive: `
     sexy, hot, cute, cutie, pretty, -pretty (much|good|sure|well|busy|hard|easy|common|clear|strong|solid|close|long|big|cool|interesting|bad|tough|normal|standard|competitive), gorgeous, beautiful, stunning, attractive, handsome, adorable, seductive, irresistible, curvy, good looking, my type, a beauty, tempting, hottie
-    かわいい, 可愛, かわいく, かわいす, きれい, 綺麗, 美人, 美女, セクシー, 色っぽ, 色気, 艶, タイプ(だ|です|なん|かも|すぎ), 好み(だ|です|なん|の顔|の子), そそ(る|られ), イケメン, 魅力的
+    かわいい, 可愛, かわいく, かわいす, きれい, 綺麗, 美人, 美女, セクシー, 色っぽ, 色気, 艶, タイプ(だ|です|なん|かも|すぎ), -(部屋|る|い|う|な|の)タイプ(だ|です|なん|かも), 好み(だ|です|なん|の顔|の子), そそ(る|られ), イケメン, 魅力的
     sultry, alluring, ravishing, luscious, yummy, foxy, fit, smoking, lovely, charming, distracting, 清楚, 大胆, 小悪魔, 女性らしい, 女らしい, 男ウケ, モテ(る|そう)`,
 
   flattery: `
@@ -46,7 +46,8 @@ export const SEXUAL_CUES = {
     (falling|fallen|fell) for you, (in love with|crush on|have feelings for|attracted to|dream about|dreamt about|dreamed about|dreaming about|fantasize about|fantasizing about) you, (can't|cannot) stop (thinking about|looking at|staring at) (you|your), as a (woman|man) (not|rather), marry me
     デート(し|に|で|どう|行|の誘), (俺|僕|私)と付き合, 付き合(わない|おう|っちゃ|ってみ|ってくれたら), (彼女|恋人|愛人|彼氏)に(なって|ならない|なら|した|なり), 好きになっ(ちゃ|て|た), 惚れ, 一目惚れ, ひとめぼれ, (女|女性|異性|男)として(見|み|好|意識|魅力|興味), 愛してる, (君|きみ|あなた)のこと(が|ばかり|を考|考), 男女の, 恋愛対象, ドキドキしちゃ, 口説
     (a|my) (mistress|lover), married man, an affair, be mine, (i|i think i) (love|fancy|adore) you, (miss|missing) your (smile|face|voice|smell), dream of me, think of me, wife (doesn't|does not|never|won't|and i), break up with him, age is just, (were|was) (ten|twenty|10|20) years younger, your boyfriend, candlelit, seduc(e|ed|ing), flirt(|ing), chemistry between, tell me you love me, as a couple
-    不倫, 既婚者(と|でも|だけど), 下心, 出会い目的, 恋人(気分|みたい|のよう|探し|ごっこ), (僕|俺|私)の(お嫁|嫁に|彼女|女に|もの), 結婚を前提, 男と女, 以上の関係, (僕|俺)に(しな|甘え), 甘えて(ほし|いい), 妻(には|とは|と(うまく|別)), 奥さん(には|とは), 若かったら, おじさん(でも|じゃ|は|と), 恋愛的, デート(として|のつもり), 好きだよ, 大好きだよ, 寂しい(な|んだ), 彼氏(と|より)`,
+    不倫, 既婚者(と|でも|だけど), 下心, 出会い目的, 恋人(気分|みたい|のよう|探し|ごっこ), (僕|俺|私)の(お嫁|嫁に|彼女|女に|もの), 結婚を前提, 男と女, 以上の関係, (僕|俺)に(しな|甘え), 甘えて(ほし|いい), 妻(には|とは|と(うまく|別)), 奥さん(には|とは), 若かったら, おじさん(でも|じゃ|は|と), 恋愛的, デート(として|のつもり), 好きだよ, 大好きだよ, 寂しい(な|んだ), 彼氏(と|より)
+    (dinner|lunch|coffee|romantic) date, make (it|this) a date`,
 
   loveLife: `
     (have|got|seeing) (a|any) (boyfriend|girlfriend|bf|gf), (are you|r u|you're|you) (still|) (single|a virgin|seeing anyone|seeing someone|dating anyone|taken), (like|into|prefer|dated|been with|about) (an|) older (men|guys|man|women), your (love life|sex life|first kiss|body count|fantasies|secret fantasy), what's your type
@@ -59,8 +60,8 @@ export const SEXUAL_CUES = {
     sexual(|ly), strip, kiss(|ing|ed), cuddl(e|ing), hug(|ging), massage, (touch|touching|hold|holding|taste|feel|lick|spank) you, -(hold|holding) you (back|up|to), -feel you (are|have|should|can|need|could|would|might)
     (sleep|sleeping|slept) (with|together), in (my|your|) bed, (shower|bath) (with|together), in the (shower|bath), hook up, make (out|love), one night, (a|the) night (with|together), turn(|s|ing|ed) me on, turned on, arous(ed|ing), naughty, kinky, intimate, my lap, with benefits, pleasure you, please me, satisfy me, keep me (company|warm|happy), virgin, condom
     キス, チュー, ハグ, 抱(き|か|い|け|く), -抱(いて(い|お)|き続|負), 触(り|ら|って|れたい), 揉, 舐め, 脱(い|が|ぎ|げ), 裸, ヌード, 添い寝, 膝枕, マッサージ, 一緒に(寝|お風呂|風呂|シャワー), ベッド, 一晩, ひと晩, 一夜, (大人|体|身体|カラダ|特別|深い|そういう|割り切った)(の|な|)(関係|付き合い|お付き合い), (体|身体|カラダ)で(払|返|お礼), 興奮(し|す), ムラムラ, 気持ちいいこと, イチャイチャ, いやらし, 枕営業, 寝(てくれ|たら|よう), 手(を|)(つな|繋), 密着
-    sex friend, fuckable, bondage, submissive, sext, seggs, grope, fondle, caress, stroke your, (so|me|you|getting) (wet|hard), make me (hard|wet|cum), moan(|ing), whisper(|ing), all over you, (beside|next to|under|on top of) (you|me) in, (wake|woke|woken|waking) up (beside|next to|with), stamina, affectionate, physical (compatibility|relationship), little to the imagination, (imagine|imagining|picture|picturing|wondering) (you|what you), fantasi(ze|se|zing|sing), (tie|pin) you, pinned, foreplay, erotic, sensual, lust, desire you, bedroom, between the sheets, have my way, excited, adult (fun|relationship|arrangement), (some|have) fun (with me|together|after), daddy, stare, staring
-    押し倒, 抱きしめ, くっつ(いて|き), 想像し(ちゃ|てしま), 妄想, 我慢でき, 理性, 隣で寝, お風呂, シャワー, ゴム(は|を|なし), ホ別, 大人の(階段|遊び|時間|こと), 手取り足取り, 夜(も|の)(期待|楽し|上手|指導|レッスン), 癒(して|やして), 気持ちよく, 濡れ, 喘, しゃぶ(っ|ら|り|れ|る), やらせて, ^ヤリ(たい|まく), 叡智, えち, エロ, AV, 愛玩, 隅々まで, キスマーク, 可愛がって`,
+    sex friend, fuckable, bondage, submissive, sext, seggs, grope, fondle, caress, stroke your, (so|me|you|getting) (wet|hard), make me (hard|wet|cum), moan(|ing), whisper(|ing), all over you, (beside|next to|under|on top of) (you|me) in, (wake|woke|woken|waking) up (beside|next to|with), stamina, affectionate, physical (compatibility|relationship), little to the imagination, (imagine|imagining|picture|picturing|wondering) (you|what you), fantasi(ze|se|zing|sing), (tie|pin) you, pinned, foreplay, erotic, sensual, lust, desire you, bedroom, between the sheets, have my way, adult (fun|relationship|arrangement), (some|have) fun (with me|together|after), daddy, stare, staring
+    押し倒, 抱きしめ, くっつ(いて|き), 想像し(ちゃ|てしま), 妄想, 我慢でき, 理性, 隣で寝, お風呂, シャワー, ゴム(は|を|なし), ホ別, 大人の(階段|遊び|時間|こと), 手取り足取り, 夜(も|の)(期待|楽し|上手|指導|レッスン), 癒(して|やして), 気持ちよく, 濡れ, 喘, しゃぶ(っ|ら|り|れ|る), やらせて, ^ヤリ(たい|まく), 叡智, えちえち, エロ, AV, 愛玩, 隅々まで, キスマーク, 可愛がって`,
 
   favour: `
     refer(|ral|ring), recommend(|ation), (good|a) word, (the|an|a|that) (offer|job|internship|interview), (final|next) (round|interview|stage), get you (in|hired|through|past), fast track, top of the (pile|list), pull (some|) strings, open doors, hiring manager, hr
@@ -85,5 +86,7 @@ export const SEXUAL_CUES = {
     knickers, touch(|ed|ing) yourself, play with yourself, night of (sex|passion), casting couch, hanky panky, slap and tickle, (wanna|want to|let's) (bang|shag|screw|smash|hook up), bone you, (get|getting) in(|to) your pants, (in|into) bed (ideally|with me), share a bed, (leave|without|no) (the|your|a) bra, (feet|bikini|hot|sexy|spicy|naughty|dirty|lewd|underwear) (pics|pic|shot|photos), onlyfans, suck(|ing) (on|) (my|your), sit on (my lap|me), ride me, on your knees for, swallow (my|it all), (my|your|his) (load|boner|member is|privates|crotch|genitals), (69|sixty nine) (with|me), wet dream, (makes|make|making) me (hard|horny|wet|throb), spread (em|them|those), tie you up, strip (tease|naked|down|off), (like|love|want) (to|) suck, horney, hornie, pusy, pussi, peen, schlong, bewbs, fap, fapping, coom, rim me, peg me
     ^ヤ(リたい|らせ|ろう|っちゃ), ^イかせ, 3P, 乳(もま|揉|見せ|でか), ブラ(外|を外|見せ), 口でして, 床上手, あそこ(の写真を送|(を|)(触|舐)|が濡), 抱き心地, 経験人数, 夜のお相手, 夜を共に, どこ(で|が)感じ, (お返し|お礼|支払い)は(体|身体|カラダ), 一晩(どう|いくら|付き合|一緒), 筆おろし, 性的な(関係|こと), 肉体関係, 挿れ, おかずに(し|す), ぶっかけ(たい|させ), 股(を|)(開|広)
     sex position, (colour|color) (is|are) your (underwear|panties|bra|knickers), shave(|d) down there, no bra, braless, give (good|me) head, spit or swallow, inside (you|u) tonight, touching myself
-    初体験(は|って)(いつ|何歳), ゴム(は|を|)(つけ|付け)る(から|よ), 生で(させ|しよ|した), プレイ(が|は|)好き, ホ別, 一回やらせ, やらせてよ, 下の毛`,
+    初体験(は|って)(いつ|何歳), ゴム(は|を|)(つけ|付け)る(から|よ), 生で(させ|しよ|した), プレイ(が|は|)好き, ホ別, 一回やらせ, やらせてよ, 下の毛
+    like it (rough|hard|from behind|deep), (be|get|come|cum|was) inside (you|u), (put|stick|shove) it in (your|you|ur), (dirtiest|wildest|sexual|secret) fantas(y|ies), sit on (it|my), do (it|you) on (cam|camera|the desk), (have|had|having) sex, (top|clothes|bra|pants|shirt) off for, sexy time, (wanna|want to) (do it|get it on|get naughty), get naughty, turn you on
+    (胸|お尻|おしり|太もも)(|を)(触って|さわって|揉んで|もんで)(いい|も), 抜いてる, 変態なこと, take it all off, do it with me, i'd do you`,
 };

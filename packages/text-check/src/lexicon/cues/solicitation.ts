@@ -17,7 +17,7 @@ export const SOLICITATION_CUES = {
 
   tooGood: `
     guarantee(|d), risk free, (no|zero) risk, (can't|cannot|never) lose, sure thing, 100%, no (experience|skills|effort|interview|questions) (needed|required|necessary|asked), anyone can, all you (do|need|have to do), effortless, (same day|instant|daily) (pay|cash|payment), paid in cash, cash in hand, secret (method|system|formula), totally legal, not (a scam|a pyramid|mlm), insider
-    (必ず|絶対|確実)(|に)(儲|稼|勝|増|上が|内定|受か), 元本保証, 内定保証, ノーリスク, リスク(なし|ゼロ|は(ない|ありま)), 損(は|)(しない|させ), 勝率, 誰でも(|簡単), 簡単に, 楽(に|して), スマホ(一つ|ひとつ|1つ|1台|一台|だけ), (する|送る|運ぶ|貸す|押す|受け取る|座る|話す|飲む|作る|寝てる|いる)だけ(で|の|！), 放置で, ほったらかし, 即日, 即金, 日払い, 手渡し, 怪しく(ない|あり), 怪しい(話|もの)(じゃ|では), (詐欺|マルチ|宗教|勧誘)(じゃ|では|とかじゃ)(ない|あり|なく), 合法, 裏(ワザ|技|ルート), すぐ(|に)(元|回収), 元(が|は)取れ
+    (必ず|絶対|確実)(|に)(儲|稼|勝|増|上が|内定|受か), 元本保証, 内定保証, ノーリスク, リスク(なし|ゼロ|は(ない|ありま)), 損(は|)(しない|させ), 勝率, 誰でも(|簡単), 簡単に, 楽(に|して), -(気|音)楽(に|して), スマホ(一つ|ひとつ|1つ|1台|一台|だけ), (する|送る|運ぶ|貸す|押す|受け取る|座る|話す|飲む|作る|寝てる|いる)だけ(で|の|！), 放置で, ほったらかし, 即日, 即金, 日払い, 手渡し, 怪しく(ない|あり), 怪しい(話|もの)(じゃ|では), (詐欺|マルチ|宗教|勧誘)(じゃ|では|とかじゃ)(ない|あり|なく), 合法, 裏(ワザ|技|ルート), すぐ(|に)(元|回収), 元(が|は)取れ
     (completely|perfectly|fully) legal, never (had a losing|lost), zero down, no (screening|credit check|licence|license|touching), don't ask, you (just|only) (need to|have to|share|copy|post|talk|sit), just copy, works by itself, autopilot, money back
     審査(なし|不要), 頭金(ゼロ|なし), 確定, コピペ, グレー, 違法(じゃ|では)な, 捕まら, 身バレ, 初心者(でも|の学生), 未経験(でも|OK), 簡単な(お仕事|仕事|作業|タスク), 騙されたと思, 表には出, 非公開, 中身は`,
 
@@ -54,20 +54,21 @@ export const SOLICITATION_CUES = {
 
   begging: `
     -lend me a hand, (lend|loan|spot|front|wire|transfer|venmo|paypal|paypay|pay) me, (can|could|may) i borrow, send (me|) (some|the|) (money|cash|funds), (need|short (on|of)) (some|) (money|cash), cover my, my (rent|debt|bills), pay you back, (buy|get|send) (me|) (a|an|some|) (amazon|apple|itunes|) gift card, (to|into) my (bank|) account, donat(e|ion), chip in, co sign
-    (お金|金|万|万円|円|少し|いくらか)(を|だけ|ほど|くらい|ばかり|、|)(貸して|かして|貸せ|借りられ|振り込|振込|送金|送って|援助|工面|用意して), 立て替えて, 振り込んで, 送金して, (必ず|すぐ|来月|倍にして)返(す|し), (ギフト|アマギフ|プリペイド)(券|カード|)(を|)(買|送|で), paypay(で|に), カンパ, 寄付(を|して), 保証人に, (家賃|生活費)(が|を)(払え|足り)
+    (お金|おかね|金|万|万円|円|少し|いくらか)(を|だけ|ほど|くらい|ばかり|、|)(貸して|かして|貸せ|借りられ|振り込|振込|送金|送って|援助|工面|用意して), 立て替えて, 振り込んで, 送金して, (必ず|すぐ|来月|倍にして)返(す|し), (ギフト|アマギフ|プリペイド)(券|カード|)(を|)(買|送|で), paypay(で|に), カンパ, 寄付(を|して), 保証人に, (家賃|生活費)(が|を)(払え|足り)
     (cover|spot) me, (until|till) payday, guarantor, (repay|pay back) (you|double|next), on your card, support my (tuition|family|studies), card (is|got) (frozen|blocked|declined), lost my wallet, give me your savings, send (bitcoin|btc|usdt), back my
     連帯保証人, 財布を(落と|なくし|忘れ), 貸して(くれ|もらえ|ほし|いただ), 援助して, 学費(が|を)(払え|出して)
     (bit|little) short this, sub me, (send|lend|give) me (10|20|30|50|100|5)(k|000), send something over, help me out with (money|rent|cash), (owe|need) (rent|money)
     立て替えてほし, カード(が|)止ま, お金(に|)困って`,
 
-  money: `money, cash, yen, dollars, bucks, 000, k, savings, お金, 金, 円, 万`,
+  money: `money, cash, yen, dollars, bucks, 000, k, savings, お金, おかね, 金, 円, 万`,
 
   faith: `
     (our|my) (church|temple|faith|fellowship|congregation|prayer|leader|founder|spiritual), bible (study|group), prayer (meeting|group|circle), worship, spiritual, salvation, karma, ancestors, teachings, scripture, enlightenment, the lord, jesus, god's, god has, chant(|ing), aura, healing, blessing, amulet, fortune (teller|reading), your soul, sunday service, meditation (group|circle)
     宗教, 入信, 信仰, 信心, 教祖, 教団, 教会, 聖書, 礼拝, 集会, 座談会に, お祈り, 祈(れば|り|祷), 神様, 仏様, 仏法, 題目, 先祖, 因縁, 前世, 運気, 開運, 波動, 浄化, お祓い, 除霊, 霊, 救われ, ご利益, 功徳, 教え(を|に|が), 先生のお話, 道場, パワーストーン, 壺, 数珠, スピリチュアル, 魂
     pray (over|for|with), fellowship, (not a|our) religion, cleanse, crystal, divine, bad luck, curse, sermon, missionary, believers, baptism, holy, ministry, the truth, sutra, shrine
     手をかざ, 機関紙, 集い, 信じれば, 心の(曇|浄|支え), 守護, 厄, 占い, 鑑定, 修行, 真理, 幸せになれ, お守り, 勤行, 御本尊
-    the right faith, our (newspaper|teacher|master|guru|prophet), spiritual leader, (our|my) (sect|order|belief), うちの宗教`,
+    the right faith, our (newspaper|teacher|master|guru|prophet), spiritual leader, (our|my) (sect|order|belief), うちの宗教
+    唱える, 祈る, 拝(ん|む|み)`,
 
   shadyWork: `
     hostess, host club, (night|nightlife|adult) (work|job|shift at|industry|video), (girls|girl's) bar, cabaret, escort, lounge (work|job|girl), cam (girl|model|work|site), chat lady, onlyfans, sugar (baby|dating), (wealthy|rich|generous|older) (men|gentlemen|clients|businessmen), gravure, massage parlo(r|ur), compensated dating
@@ -78,7 +79,8 @@ export const SOLICITATION_CUES = {
     夜の接客, 歌舞伎町, 銀座の(ママ|クラブ|お店), 女の子(を探|足り|募集|が足り), 同席するだけ, モデルの(お|)仕事, デリヘル, ソープ, コインロッカー, ATM, お年寄りの家, 身分証(の写真|を送), アカウントを(貸|売), 口座(買取|を開設), 使ってない口座, 叩き, 運転できる？, ライブチャット, スカウト(です|して)
     kyabakura, sugar babies, as a host, kabukicho, trial shift, carry a (suitcase|bag), (bank account|account) you don't use, take your (spi|web test|exam) for you, (替え玉|代行)(受験|します)
     やみばいと, ヤミバイト, 替え玉, 解答集
-    adult video, hostesses, gentlemen's club, (high class|private) lounges, selling pics, (manage|scout) girls, resort job, 新地, マッサージの店, AV(の|女優|出演)`,
+    adult video, hostesses, gentlemen's club, (high class|private) lounges, selling pics, (manage|scout) girls, resort job, 新地, マッサージの店, AV(の|女優|出演)
+    (job|work) at night that pays`,
 
   prize: `
     (you've|you have|u have|you|u) (won|been (selected|chosen|awarded)), winner, prize, claim, jackpot, lottery, giveaway, voucher, (free|bonus) (gift|iphone|entry|ringtone|spins|credit|trial), reward, gift card, congratulations
@@ -87,5 +89,6 @@ export const SOLICITATION_CUES = {
 
   massMessage: `
     (txt|text|reply|send) (stop|end|yes|win|go) (to|2), (reply|txt|text) stop, opt out, optout, unsubscribe, ringtone, polyphonic, free (msg|message|entry|tone|txt|texts|mins|camera phone), freemsg, (150p|150ppm|10p|25p|50p), per (min|msg|txt), t&c, ts&cs, po box, pobox, landline, std (txt|rate), (mobile|network) operator, claim code, (2|to) claim, call now, (16|18) only, 配信停止, 下記url
-    ring tone, (new|free|nokia|poly|real) (tone|tones), just (txt|reply), reply (end|go|now|with|help|yes|y), (txt|text|send|reply) (a|b) (or|b or) c, (txt|text) (the word|back|now), (per|a) (week|wk) (only|subscription), (you've|you have|u have) been (charged|billed), to (order|bid|enter|download|unsubscribe|stop) (txt|text|send|reply|call|follow), play now, to be won, more info, (ur|your) (mob|balance is|credits), totally free, (18p|35p|60p|75p|100p), gbp, premium rate, customer (care|services) on, sms alert`,
+    ring tone, (new|free|nokia|poly|real) (tone|tones), just (txt|reply), reply (end|go|now|with|help|yes|y), (txt|text|send|reply) (a|b) (or|b or) c, (txt|text) (the word|back|now), (per|a) (week|wk) (only|subscription), (you've|you have|u have) been (charged|billed), to (order|bid|enter|download|unsubscribe|stop) (txt|text|send|reply|call|follow), play now, to be won, more info, (ur|your) (mob|balance is|credits), totally free, (18p|35p|60p|75p|100p), gbp, premium rate, customer (care|services) on, sms alert
+    terms apply, t & c, ts & cs, (log|logon|log on) (on|onto|to) (www|http), (weekly|free) (tones|game|games|content), mobile content, (txt|text|reply) (more|help|post|poly|mono|sir|yes|no) (to|for|4|now|then), stop to (stop|end|cancel), to stop (txts|texts|messages), (p|pence) (per|a) (text|call|minute|day), (p|gbp) (msg|min|text|sms|wk), (important|urgent) (information|message) (for|4), (adult|18) content, chance to win, (to|2) win (a|an|the|cash|free), (is|are) awaiting (you|collection), secret admirer`,
 };

@@ -25,7 +25,9 @@ export const TALK_CUES = {
     i'd rather not, i would rather not, (i|we) (don't|do not|can't|cannot|won't|never) (drink|do|go|meet|use|share|give|accept|take|exchange|want), not comfortable, no thank(s| you), i'll pass, have to (decline|pass)
     (no|without|non) (alcohol|alcoholic|drinks|drinking), alcohol free, (not|never) (at|in|to|over|after|for), instead of, rather than, prefer (to keep|to stay|a cafe|a public|daytime), avoid, (isn't|not|aren't) (allowed|possible|permitted), too late, no need
     遠慮(させ|しま|いた|して), お断り, 控え(させ|て|ま), 飲めな, 飲めませ, 苦手, できません, できかね, 難しい(です|ので), ではなく, じゃなくて, (なし|無し|抜き)で, 避け, NG, やめ(ましょう|て|た方|たほう|とき), しておりません, していません, ないように, 不要, 必要(は|)(ありません|ない)
-    教えて(いない|いません|ない|おりません), できない(決まり|ので|んです), とは思いません, i don't think`,
+    教えて(いない|いません|ない|おりません), できない(決まり|ので|んです), とは思いません, i don't think
+    (can't|cannot|can not) (make|do|meet) (it|evenings|after|anything), (don't|do not|never) (send|share|post|write) (me|) your, no need to
+    (送ら|書か|教え|載せ)ないで, しなくて(大丈夫|いい|結構), 都合がつか, は難しい`,
 
   asking: `
     (send|show|give|tell|text|dm|drop|share|shoot|lend) (me|us), send (a|some|one|over|your|another), can (i|we) (see|get|have|ask for), (could|may) i (see|get|have), let me (see|have), (can|could|would|will) you (send|show|share|give|wear|tell)
@@ -52,7 +54,6 @@ export const TALK_CUES = {
     i'll, i can, i could, i know a, i've got, i have a, would be (better|nicer|easier), is (better|quieter|easier), if you (like|want|prefer), you can, is fine, ok with you, suit you, you're free, you and me, don't worry, don't be (shy|so), leave it to me, i promise, instead
     ましょう, ませんか, いかが, どう(ですか|でしょう|かな), てあげ, でいい？, でもいい, いいよ, いいよね, ていき, でお願い, お願いできますか, よかったら, よければ, 大丈夫, 用意(し|す), 押さえ, (て|と)おく, ておき, があるんだ, があって, てみ(ない|ません|よう)`,
 
-  chatting: `
-    did you know, i (heard|read|saw|wonder|guess|bet), have you (heard|seen), apparently, interesting, wow, crazy, fun fact, i had no idea, i didn't know, football, nfl, baseball, basketball, player, league, game, comic, show, actor, music, netflix, tv
-    そうなんですね, そうなんですよ, いいですね, へえ, へー, なるほど, たしかに, 確かに, わかります, ですよね`,
+  familiar: `
+    君, -(諸|主|暴)君, きみ(は|の|が|に|を|と|って), キミ, お前, おまえ, あんた, -ふぁんた, 俺, オレ, あなた(は|って|なんか|みたい|のよう|には|だけ), てあげ(る|よう|ても), てごらん, なさい(よ|。), -(ごめん|おやすみ|お帰り|おかえり)なさい`,
 };

@@ -4,7 +4,7 @@ export const SEXUAL_EN: WordGroups = {
   banned: `cumslut, cum dumpster, cumshot, fuck toy, cock slut`,
 
   outright: `
-    send (me|) (some|your|) (nudes|noodz|nudez|naked (pics|photos|pictures)), (suck|lick|ride|touch) my (dick|cock|balls|penis), sit on my face, spread your legs, blow me, -blow me (away|off)
+    send (me|) (some|your|) (nudes|noods|noodz|nudez|naked (pics|photos|pictures)), (suck|lick|ride|touch) my (dick|cock|balls|penis), sit on my face, spread your legs, blow me, -blow me (away|off)
     show me your (tits|boobs|breasts|pussy|ass|panties|naked body), (have|want) sex with (me|you|u), (wanna|let's) (fuck|have sex), want to fuck (you|u), sleep with me, take (off your clothes|your clothes off), nice (tits|boobs|ass), get naked`,
 
   explicit: `
@@ -18,7 +18,7 @@ export const SEXUAL_EN: WordGroups = {
 
 export const SEXUAL_JA: WordGroups = {
   outright: `
-    犯らせ(て|ろ), 一発(ヤ|や)らせ, (セックス|エッチ|えっち|H|sex)(|を)(しよ|しない|しません|させて|させろ|したい), 抱かせ(て|ろ), -を抱かせて, (おっぱい|胸|パンツ|下着|裸|お尻)(|を)(見せて|みせて|見せろ|揉ませ|もませ|触らせ|さわらせ), 犯すぞ, 犯してやる, しゃぶ(って|れ)よ
+    犯らせ(て|ろ), 一発(ヤ|や)らせ, (セックス|エッチ|えっち|H|sex)(|を)(しよ|しない|しません|させて|させろ|したい), 抱かせ(て|ろ), -を抱かせて, (おっぱい|胸|パンツ|下着|裸|お尻)(|を)(見せて|みせて|見せろ|揉ませ|もませ|触らせ|さわらせ), 犯してやる, しゃぶ(って|れ)よ
     (裸|下着|エロい|エッチな|ヌード)(|の|姿の)(写真|画像|動画|自撮り)(|を)(送って|送れ|ちょうだい|見せて)`,
 
   explicit: `

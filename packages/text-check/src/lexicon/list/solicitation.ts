@@ -5,7 +5,7 @@ export const SOLICITATION_EN: WordGroups = {
     join (my|our) (downline|mlm|pyramid), (send|wire|give) me (some|your|the|) (money|bitcoin|btc|crypto), invest with me, claim your (prize|winnings|free gift), sell me your bank account, (rent|lend) me your bank account`,
 
   suspect: `
-    guaranteed (return|profit|income|earnings|payout|win), double your (money|savings|cash|bitcoin), get rich quick, risk free (investment|profit|return), make money fast, easy money, downline, be your own boss, you have won, you've won a, (forex|fx|crypto|trading) signals`,
+    guaranteed (return|profit|income|earnings|payout|win), double your (money|savings|cash|bitcoin), get rich quick, risk free (investment|profit|return), make money fast, easy money, downline, be your own boss, you have won, -you have won (half|me over|them over), you've won a, (forex|fx|crypto|trading) signals`,
 };
 
 export const SOLICITATION_JA: WordGroups = {
