@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../../platform/database/columns';
+import { endingsOf } from '../../platform/database/endings';
 
 export const users = pgTable(
   'users',
@@ -17,6 +18,7 @@ export const users = pgTable(
   (table) => [
     check('users_points_not_negative', sql`${table.points} >= 0`),
     index().on(table.id, table.email),
+    index('users_email_endings').using('gin', endingsOf(table.email)).with({ fastupdate: 'off' }),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

@@ -1,8 +1,10 @@
+import { like } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createModerator, type Desk, MODERATOR, signInAs } from '../../../test/moderator';
 import { codeOf, refusal } from '../../../test/refusal';
 import { startTestServer } from '../../../test/server';
 import { type Actor, PASSWORD, unique } from '../../../test/world';
+import { users } from '../accounts/tables';
 import { firstModeratorLink } from './sign-in';
 
 const { world, url, services, close } = await startTestServer();
@@ -35,6 +37,32 @@ describe('user lookup', () => {
       [noProfile, ...named].map(({ id }) => id).sort(),
     );
     expect(rest.next).toBeNull();
+  });
+
+  test('finds a rare text among many users, by any part and whatever signs it holds', async () => {
+    const tag = unique();
+    const crowd = Array.from({ length: 2000 }, (_, n) => ({
+      email: `${n % 500 ? n : `o'hara\\:*&!凛-${tag}-${n}`}@${tag}.example.com`,
+      passwordHash: 'none',
+      createdAt: new Date(),
+    }));
+    const added = await services.db.insert(users).values(crowd).returning();
+    for (const text of ["o'hara\\:*&!", '!凛', `hara\\:*&!凛-${tag}-`, `凛-${tag}-1500@${tag}.ex`]) {
+      const found = [];
+      for (let cursor: string | null | undefined; cursor !== null;) {
+        const page = await desk('findUsers', { query: { text, limit: 1, cursor } });
+        found.push(...page.items.map(({ id }) => id));
+        cursor = page.next;
+      }
+      expect(found).not.toEqual([]);
+      expect(found).toEqual(
+        added
+          .filter(({ email }) => email.includes(text))
+          .map(({ id }) => id)
+          .sort(),
+      );
+    }
+    await services.db.delete(users).where(like(users.email, `%@${tag}.example.com`));
   });
 });
 

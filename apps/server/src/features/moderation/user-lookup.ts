@@ -1,8 +1,8 @@
 import { id, matchKey, type Page, type PageQuery } from '@alumni/contract';
 import type { UserSummary } from '@alumni/contract/console';
-import { and, type Column, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
-import { union } from 'drizzle-orm/pg-core';
+import { type Column, eq, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { holds, holdsByIndex } from '../../platform/database/endings';
 import { readCursor, toPage } from '../../platform/paging';
 import type { Reading } from '../../platform/work';
 import { users } from '../accounts/tables';
@@ -11,7 +11,32 @@ import { isSuspended } from '../safety/standing';
 
 const userPosition = z.tuple([id]);
 
-/** Walks two narrow indexes in id order, one of e-mails and one of folded names, and stops at a full page. */
+/** A key that fewer than one user in this many holds counts as rare. */
+const RARE = 100;
+
+/** A short walk in id order fills the page with a common key. A rare one has few enough matches to sort them all. */
+function firstHolders(
+  userId: Column,
+  column: Column,
+  key: string,
+  after: string | undefined,
+  count: number,
+): SQL {
+  const isLater = after ? sql`id > ${after}` : sql`true`;
+  return sql`array(
+    with near as (
+      select id from (
+        select * from (select ${userId} as id, ${column} as text from ${column.table}) everyone
+        where ${isLater} order by id limit ${count * RARE}
+      ) walked where ${holds(sql`text`, key)} order by id limit ${count}
+    ), anywhere as materialized (
+      select ${userId} as id from ${column.table} where ${holdsByIndex(column, key)}
+    )
+    select id from near union all (
+      select id from anywhere
+      where (select count(*) from near) < ${count} and ${isLater} order by id limit ${count}))`;
+}
+
 export async function lookUpUsers(
   { db, now }: Reading,
   { text, cursor, limit }: PageQuery & { text: string },
@@ -19,23 +44,8 @@ export async function lookUpUsers(
   const key = matchKey(text);
   if (!key) return { items: [], next: null };
   const [after] = readCursor(userPosition, cursor) ?? [];
-  const holdsKey = (userId: Column, column: Column): SQL | undefined =>
-    and(after ? gt(userId, after) : undefined, sql`strpos(${column}, ${key}) > 0`);
-
-  const matches = union(
-    db
-      .select({ id: users.id })
-      .from(users)
-      .where(holdsKey(users.id, users.email))
-      .orderBy(users.id)
-      .limit(limit + 1),
-    db
-      .select({ id: profiles.userId })
-      .from(profiles)
-      .where(holdsKey(profiles.userId, profiles.nameKey))
-      .orderBy(profiles.userId)
-      .limit(limit + 1),
-  );
+  const byEmail = firstHolders(users.id, users.email, key, after, limit + 1);
+  const byName = firstHolders(profiles.userId, profiles.nameKey, key, after, limit + 1);
   const rows = await db
     .select({
       id: users.id,
@@ -46,7 +56,7 @@ export async function lookUpUsers(
     })
     .from(users)
     .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(inArray(users.id, matches))
+    .where(sql`${users.id} = any(${byEmail} || ${byName})`)
     .orderBy(users.id);
   return toPage(
     rows,

@@ -2,6 +2,7 @@ import { type Industry, ROLES, VERIFY_STATUSES } from '@alumni/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
+import { endingsOf } from '../../platform/database/endings';
 import { owner } from '../accounts/tables';
 
 export const profiles = pgTable(
@@ -52,6 +53,7 @@ export const profiles = pgTable(
     index().on(table.industry, table.rank, table.userId),
     index().using('gin', table.searchTerms),
     index().on(table.userId, table.nameKey),
+    index('profiles_name_endings').using('gin', endingsOf(table.nameKey)).with({ fastupdate: 'off' }),
     index('profiles_recruiters')
       .on(table.rulesAcceptedAt, table.userId)
       .where(sql`${table.isRecruiter} or ${table.recruiterRequestedAt} is not null`),
