@@ -47,7 +47,9 @@ export async function openServices(config: Config, parts: ServiceParts = {}): Pr
   const files = uploadsIn(config.dataDir);
   if (!(await ownsUploads(db, files))) log.warn(foreignUploadsWarning(files));
   const bus = new Bus(database);
-  const transact = createTransact(db, bus, clock, (err) => log.error({ err }, 'Work after a commit failed'));
+  const transact = createTransact(database, bus, clock, (err) =>
+    log.error({ err }, 'Work after a commit failed'),
+  );
   const sockets = new Sockets(config.rateLimit);
   const wordList = new WordListCache(db);
   const messageQueue = createMessageQueue(transact, wordList);

@@ -1,7 +1,7 @@
 import type { Topic } from '@alumni/contract';
 import type { Bus, BusEvent } from './bus';
 import type { Clock } from './clock';
-import type { Db } from './database/types';
+import type { Connections, Db } from './database/types';
 
 /** What a query needs. A `Work` is one too. */
 export interface Reading {
@@ -26,44 +26,63 @@ function isDeadlock(error: unknown): boolean {
   return error instanceof Error && (('code' in error && error.code === '40P01') || isDeadlock(error.cause));
 }
 
+/** Sends it now, where Drizzle would wait to be awaited. */
+const send = (db: Db, command: 'begin' | 'commit' | 'rollback'): Promise<unknown> =>
+  db.execute(command).execute();
+
 export function createTransact(
-  db: Db,
+  { withConnection }: Connections,
   bus: Bus,
   clock: Clock,
   onLateFailure: (error: unknown) => void,
 ): Transact {
+  /** BEGIN travels with the first statement and COMMIT with the last, so neither costs a round trip. */
+  async function runOnce<Result>(task: (work: Work) => Promise<Result>): Promise<Result> {
+    const events: BusEvent[] = [];
+    const followUps: (() => Promise<void>)[] = [];
+    const running: Promise<unknown>[] = [];
+    function beforeCommit(statement: Promise<unknown>): void {
+      running.push(statement);
+      // It is awaited below, but may fail before then.
+      statement.catch(() => undefined);
+    }
+
+    const result = await withConnection(async (db) => {
+      beforeCommit(send(db, 'begin'));
+      try {
+        const answer = await task({
+          db,
+          now: clock.now(),
+          announce: (event) => events.push(event),
+          beforeCommit,
+          afterCommit: (followUp) => followUps.push(followUp),
+        });
+        beforeCommit(bus.tellOtherProcesses(db, events));
+        // After a failed statement this rolls back, and the failure is thrown below.
+        await send(db, 'commit').catch((error: unknown) => {
+          // It may have gone through with its answer lost, and then these events are owed to someone.
+          if (events.length > 0) bus.emit('events', [{ kind: 'gap' }]);
+          throw error;
+        });
+        return answer;
+      } catch (error) {
+        await send(db, 'rollback');
+        throw error;
+      } finally {
+        // Their failure comes first, as the cause of any that followed.
+        await Promise.all(running);
+      }
+    });
+    if (events.length > 0) bus.emit('events', events);
+    for (const followUp of followUps) await followUp().catch(onLateFailure);
+    return result;
+  }
+
   return async (task) => {
     for (let attempt = 1; ; attempt++) {
-      const events: BusEvent[] = [];
-      const followUps: (() => Promise<void>)[] = [];
-      let isCommitting = false;
       try {
-        const result = await db.transaction(async (transaction) => {
-          const running: Promise<unknown>[] = [];
-          const outcome = await task({
-            db: transaction,
-            now: clock.now(),
-            announce: (event) => events.push(event),
-            beforeCommit(statement) {
-              running.push(statement);
-              // It is awaited below, but may fail before then.
-              statement.catch(() => undefined);
-            },
-            afterCommit: (followUp) => followUps.push(followUp),
-          })
-            .then((answer) => bus.tellOtherProcesses(transaction, events).then(() => answer))
-            // Its failure comes first, as the cause of any that followed.
-            .finally(() => Promise.all(running));
-          isCommitting = true;
-          return outcome;
-        });
-        isCommitting = false;
-        if (events.length > 0) bus.emit('events', events);
-        for (const followUp of followUps) await followUp().catch(onLateFailure);
-        return result;
+        return await runOnce(task);
       } catch (error) {
-        // The commit may have gone through with its answer lost, and then these events are owed to someone.
-        if (isCommitting && events.length > 0) bus.emit('events', [{ kind: 'gap' }]);
         if (attempt === ATTEMPTS || !isDeadlock(error)) throw error;
       }
     }

@@ -33,7 +33,7 @@ async function connect(folder: string | undefined, unlock?: () => void): Promise
   thread.once('exit', giveUp);
 
   // It has one session, so transactions take turns at one connection.
-  const { db, pool } = openPool({
+  const { db, withConnection, pool } = openPool({
     stream: () => new ThreadSocket(thread),
     max: 1,
     idleTimeoutMillis: 0,
@@ -44,6 +44,7 @@ async function connect(folder: string | undefined, unlock?: () => void): Promise
   return {
     kind: 'embedded',
     db,
+    withConnection,
     runAlone: (_name, task) => task(),
     close: async () => {
       await pool.end();

@@ -1,8 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import type { Db } from './types';
+import type { Connections, Db } from './types';
 
-export function openPool(settings: pg.PoolConfig): { db: Db; pool: pg.Pool } {
+export function openPool(settings: pg.PoolConfig): Connections & { pool: pg.Pool } {
   const pool = new pg.Pool({ ...settings, pipeline: true });
   // The query in flight fails by itself, and the pool drops the connection. An unheard error would end the process.
   pool.on('error', () => undefined);
@@ -11,12 +11,13 @@ export function openPool(settings: pg.PoolConfig): { db: Db; pool: pg.Pool } {
   const over = (client: pg.Pool | pg.PoolClient): Db => drizzle({ client, casing: 'snake_case' });
   const db = over(pool);
   const connections = new WeakMap<pg.PoolClient, Db>();
-  // Drizzle's own never gives a connection back if BEGIN fails, so restarts of PostgreSQL would empty the pool.
-  db.transaction = async (task, config) => {
+  const withConnection: Connections['withConnection'] = async (task) => {
     const client = await pool.connect();
     const connection = connections.get(client) ?? over(client);
     connections.set(client, connection);
-    return connection.transaction(task, config).finally(() => client.release());
+    return task(connection).finally(() => client.release());
   };
-  return { db, pool };
+  // Drizzle's own never gives a connection back if BEGIN fails, so restarts of PostgreSQL would empty the pool.
+  db.transaction = (task, config) => withConnection((connection) => connection.transaction(task, config));
+  return { db, withConnection, pool };
 }

@@ -9,7 +9,7 @@ import type { Database } from './types';
 /** With no migrations folder, the tables are left as they are. */
 export async function openPostgres(connectionString: string, migrationsFolder?: string): Promise<Database> {
   const settings = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const { db, pool } = openPool(settings);
+  const { db, withConnection, pool } = openPool(settings);
   const stops: (() => Promise<void>)[] = [];
 
   await pool.query('select').catch((error: NodeJS.ErrnoException) => {
@@ -22,6 +22,7 @@ export async function openPostgres(connectionString: string, migrationsFolder?: 
   return {
     kind: 'postgres',
     db,
+    withConnection,
     listen: async (channel, listener) => void stops.push(await keepListening(settings, channel, listener)),
     runAlone: (name, task) =>
       db.transaction(async (holder) => {

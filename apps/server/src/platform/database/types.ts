@@ -17,9 +17,14 @@ export interface Listener {
   onGap(): void;
 }
 
-export interface Database {
-  kind: 'embedded' | 'postgres';
+export interface Connections {
   db: Db;
+  /** Lends one connection. Its statements run in order, and each is sent without waiting for the last. */
+  withConnection<Result>(task: (connection: Db) => Promise<Result>): Promise<Result>;
+}
+
+export interface Database extends Connections {
+  kind: 'embedded' | 'postgres';
   /** Present where other processes may share the database. */
   listen?(channel: string, listener: Listener): Promise<void>;
   /** Runs the task unless another process is running one of the same name. */
