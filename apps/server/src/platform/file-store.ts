@@ -2,7 +2,10 @@ import { mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { id as anyId } from '@alumni/contract';
-import { flush } from './flush';
+import { flushFolder } from './flush';
+
+// Node's 64 KB would take 160 trips to the thread pool for the largest file.
+const READ_BYTES = 256 * 1024;
 
 export interface FileKey {
   ownerId: string;
@@ -24,12 +27,12 @@ export class FileStore {
     const folder = join(this.root, key.ownerId);
     const isNew = await mkdir(folder, { recursive: true, mode: 0o700 });
     await writeFile(this.pathOf(key), bytes, { mode: 0o600, flush: true });
-    flush(folder);
-    if (isNew) flush(this.root);
+    await flushFolder(folder);
+    if (isNew) await flushFolder(this.root);
   }
 
   async read(key: FileKey): Promise<Readable> {
-    return (await open(this.pathOf(key))).createReadStream();
+    return (await open(this.pathOf(key))).createReadStream({ highWaterMark: READ_BYTES });
   }
 
   /** Undefined if the file is not there. */

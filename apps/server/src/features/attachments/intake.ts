@@ -34,11 +34,11 @@ async function redraw(
   try {
     const image = sharp(original, { limitInputPixels: LIMITS.imagePixels, failOn: 'error' });
     const { width, height } = await image.metadata();
-    const side = Math.floor(Math.max(width, height) * Math.min(1, Math.sqrt(PIXELS_KEPT / (width * height))));
-    const { data, info } = await image
-      .rotate()
-      .resize(side, side, { fit: 'inside' })
-      .toBuffer({ resolveWithObject: true });
+    const scale = Math.sqrt(PIXELS_KEPT / (width * height));
+    const side = Math.floor(Math.max(width, height) * scale);
+    image.rotate();
+    if (scale < 1) image.resize(side, side, { fit: 'inside' });
+    const { data, info } = await image.toBuffer({ resolveWithObject: true });
     return { content: data, width: info.width, height: info.height };
   } catch (error) {
     throw String(error).includes('pixel limit')
@@ -116,16 +116,17 @@ export async function readForm<Part extends string>(
   parts: readonly Part[],
 ): Promise<Form<Part>> {
   const { raw, fields } = await readParts(request);
-  const files = {} as Record<Part, CleanFile>;
-  for (const part of parts) {
+  const cleaning = parts.map(async (part) => {
     const given = raw.get(part);
-    if (!given)
-      throw ApiError.atField(
-        'invalid_input',
-        part,
-        `Add the ${part === 'file' ? 'file' : `${part} document`}.`,
-      );
-    files[part] = await clean(part, ...given);
-  }
+    if (given) return [part, await clean(part, ...given)] as const;
+    throw ApiError.atField(
+      'invalid_input',
+      part,
+      `Add the ${part === 'file' ? 'file' : `${part} document`}.`,
+    );
+  });
+  // Redrawn side by side, while the fault reported is always the first in the form.
+  await Promise.allSettled(cleaning);
+  const files = Object.fromEntries(await Promise.all(cleaning)) as Record<Part, CleanFile>;
   return { files, fields: Object.fromEntries(fields) };
 }
