@@ -68,6 +68,7 @@ export async function send(
   const search = Object.entries(query).flatMap(([key, value]) =>
     value === undefined ? [] : [value].flat().map((one) => `${key}=${inUrl(one)}`),
   );
+  const start = performance.now();
   const response = await fetch(`${origin}${path}?${search.join('&')}`, {
     method: route.method,
     headers: {
@@ -76,12 +77,15 @@ export async function send(
     },
     body: form ?? JSON.stringify(body),
   });
+  const bytes = await response.arrayBuffer();
+  const ms = performance.now() - start;
   // A calendar file folds its long lines.
-  const text = (await response.text()).replaceAll(/\r\n[ \t]/g, '');
+  const text = new TextDecoder().decode(bytes).replaceAll(/\r\n[ \t]/g, '');
   const outcome: Outcome = response.ok ? 'ok' : JSON.parse(text).code;
   return {
     status: response.status,
     outcome,
+    ms,
     text,
     everything: `${[...response.headers].join('\n')}\n${text}`,
   };

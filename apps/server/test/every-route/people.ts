@@ -8,15 +8,21 @@ import { profileColumns } from '../../src/features/profiles/saving';
 import { profiles } from '../../src/features/profiles/tables';
 import { HOUR, shifted } from '../../src/platform/clock';
 import { digest, hashPassword, newToken } from '../../src/platform/secrets';
-import type { TestServer } from '../server';
-import { PASSWORD, studentProfile, workerProfile } from '../world';
+import type { Services } from '../../src/services';
+import { PASSWORD, studentProfile, workerProfile, World } from '../world';
 import { MODERATORS, secretOf } from './secrets';
+
+/** A server's address, and services on the same database. */
+export interface Stage {
+  url: string;
+  services: Services;
+}
 
 // These tests need a thousand people, so they are written straight to the database with one hash between them.
 const passwordHash = await hashPassword(PASSWORD);
 
 /** A student or an approved recruiter, who goes by initials. Their name and e-mail are secrets. */
-export async function newPerson({ services, world }: TestServer, role: 'student' | 'worker') {
+export async function newPerson({ services, url }: Stage, role: 'student' | 'worker') {
   const id = randomUUID();
   const secret = secretOf(id, MODERATORS);
   const email = `${secret}@example.com`;
@@ -36,11 +42,11 @@ export async function newPerson({ services, world }: TestServer, role: 'student'
     });
     return startSession(work, id);
   });
-  return { id, email, token, profile, call: world.client(token) };
+  return { id, email, token, profile, call: new World(url).client(token) };
 }
 export type Person = Awaited<ReturnType<typeof newPerson>>;
 
-export async function newModerator({ services: { db }, clock, url }: TestServer) {
+export async function newModerator({ services: { db, clock }, url }: Stage) {
   const [id, token, now] = [randomUUID(), newToken(), clock.now()];
   const email = `${secretOf(MODERATORS)}@example.com`;
   await db.insert(moderators).values({ id, email, passwordHash, name: secretOf(MODERATORS), createdAt: now });

@@ -6,10 +6,10 @@ import { cases } from '../../src/features/safety/tables';
 import { documents, submissions } from '../../src/features/verification/tables';
 import { visits } from '../../src/features/visits/tables';
 import { DAY, HOUR, shifted } from '../../src/platform/clock';
+import { only } from '../../src/platform/database/queries';
 import { documentsForm, formOf, PDF } from '../files';
-import type { TestServer } from '../server';
 import { unique } from '../world';
-import { newModerator, newPerson, type Person } from './people';
+import { newModerator, newPerson, type Person, type Stage } from './people';
 import { MODERATORS, secretOf } from './secrets';
 
 const idOf = async (made: Promise<{ id: string }>) => (await made).id;
@@ -21,9 +21,9 @@ function once<Thing>(make: () => Promise<Thing>) {
 }
 
 /** A student and a worker, and whatever there can be between them. Each thing is made when it is first asked for. */
-export async function newScene(server: TestServer) {
-  const { services, clock } = server;
-  const { db } = services;
+export async function newScene(server: Stage) {
+  const { services } = server;
+  const { db, clock } = services;
   const student = await newPerson(server, 'student');
   const worker = await newPerson(server, 'worker');
   const between = () => secretOf(student.id, worker.id, MODERATORS);
@@ -91,11 +91,11 @@ export async function newScene(server: TestServer) {
   const moderator = once(() => newModerator(server));
   async function report(reporter: Person, targetType: TargetType, targetId: string) {
     await reporter.call('report', { body: { targetType, targetId, reason: secretOf(MODERATORS) } });
-    const [open] = await db
+    const open = await db
       .select()
       .from(cases)
       .where(and(eq(cases.targetId, targetId), eq(cases.state, 'open')));
-    return open.id;
+    return only(open).id;
   }
   async function remove(caseId: Promise<string>) {
     await (
@@ -115,7 +115,7 @@ export async function newScene(server: TestServer) {
     await worker.call('submitVerification', {
       form: await documentsForm({ legalName: secretOf(MODERATORS) }),
     });
-    return (await db.select().from(submissions).where(eq(submissions.userId, worker.id)))[0].id;
+    return only(await db.select().from(submissions).where(eq(submissions.userId, worker.id))).id;
   });
 
   return {
@@ -169,16 +169,16 @@ export async function newScene(server: TestServer) {
     ),
     removal: once(() => remove(openCase())),
     document: once(async () => {
-      const [first] = await db
+      const both = await db
         .select()
         .from(documents)
         .where(eq(documents.submissionId, await submission()));
-      return first.fileId;
+      return only(both).fileId;
     }),
     card: once(async () => {
       const body = { penalty: 'card', reason: secretOf(student.id, MODERATORS) } as const;
       await (await moderator()).call('penalise', { params: { id: student.id }, body });
-      return (await student.call('listYellowCards')).items[0].id;
+      return only((await student.call('listYellowCards')).items).id;
     }),
   };
 }
