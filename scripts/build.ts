@@ -46,6 +46,7 @@ const BUILDERS: Record<string, (folder: string) => Promise<void>> = {
       entryPoints: {
         cli: join(folder, 'src/cli.ts'),
         'database-thread': join(folder, 'src/platform/database/thread.ts'),
+        'across-thread': join(folder, 'src/features/screening/across-thread.ts'),
       },
       outdir: join(folder, 'dist'),
       bundle: true,

@@ -6,6 +6,7 @@ const fromHere = (path: string): string => fileURLToPath(new URL(path, import.me
 export const PATHS = {
   migrations: fromHere('../migrations'),
   databaseThread: fromHere('database-thread.js'),
+  acrossThread: fromHere('across-thread.js'),
   app: fromHere('../../mobile/dist'),
   console: fromHere('../../console/dist'),
 };

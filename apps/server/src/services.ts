@@ -78,7 +78,7 @@ export async function openServices(config: Config, parts: ServiceParts = {}): Pr
     reportables: Object.assign({}, ...FEATURES.map((feature) => feature.reportables)),
     close: async () => {
       await messageQueue.settled();
-      await database.close();
+      await Promise.all([wordList.close(), database.close()]);
     },
   };
 }

@@ -66,6 +66,7 @@ export async function startTestServer({ settings, onDisk, demo = false }: TestSe
   const database = databaseUrl || onDisk ? undefined : await openInMemory(PATHS.migrations);
   const services = await openServices(config, { clock, log, database });
   const app = await buildApp(services, (bare) => addControls(bare, services, clock));
+  await services.wordList.current();
   const url = await app.listen({ host: '127.0.0.1', port: config.port });
 
   async function close() {

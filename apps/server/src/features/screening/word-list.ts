@@ -1,7 +1,8 @@
-import { type ListEntry, refusingEntries, type ServerChecker, termKey } from '@alumni/text-check';
+import { type Checker, type ListEntry, refusingEntries, termKey } from '@alumni/text-check';
 import { createServerChecker, DEFAULT_LIST } from '@alumni/text-check/server';
 import type { Db } from '../../platform/database/types';
 import { digest } from '../../platform/secrets';
+import { AcrossChecker } from './across-checker';
 import { wordListChanges } from './tables';
 
 export interface ListedWord {
@@ -16,7 +17,8 @@ export interface ListedWord {
 export interface WordList {
   words: Map<string, ListedWord>;
   entries: ListEntry[];
-  checker: ServerChecker;
+  checker: Checker;
+  across: AcrossChecker;
   /** What phones are given. */
   refuseList: { version: string; entries: ListEntry[] };
 }
@@ -28,7 +30,7 @@ export const DEFAULT_WORDS: ReadonlyMap<string, ListedWord> = new Map(
   }),
 );
 
-async function loadWordList(db: Db): Promise<WordList> {
+async function loadWordList(db: Db, across: AcrossChecker): Promise<WordList> {
   const changes = await db
     .select()
     .from(wordListChanges)
@@ -40,23 +42,27 @@ async function loadWordList(db: Db): Promise<WordList> {
   }
   const entries = [...words.values()].map(({ entry }) => entry);
   const refusing = refusingEntries(entries);
+  // Both threads build their checkers at once.
+  const [, checker] = await Promise.all([across.use(entries), createServerChecker(entries)]);
   return {
     words,
     entries,
-    checker: createServerChecker(entries),
+    checker,
+    across,
     refuseList: { version: digest(JSON.stringify(refusing)), entries: refusing },
   };
 }
 
 /** The list in force, built once and again after each `word_list_changed` event. */
 export class WordListCache {
+  private readonly across = new AcrossChecker();
   private loading: Promise<WordList> | undefined;
 
   constructor(private readonly db: Db) {}
 
   /** Call it outside any transaction. */
   current(): Promise<WordList> {
-    this.loading ??= loadWordList(this.db).catch((error: unknown) => {
+    this.loading ??= loadWordList(this.db, this.across).catch((error: unknown) => {
       this.forget();
       throw error;
     });
@@ -65,5 +71,9 @@ export class WordListCache {
 
   forget(): void {
     this.loading = undefined;
+  }
+
+  close(): Promise<void> {
+    return this.across.close();
   }
 }

@@ -7,7 +7,7 @@ import { type FileRow, files } from '../attachments/tables';
 import { fileFlags } from '../safety/cases';
 import { type Standing, standingColumns, writingBar } from './membership';
 import { messages, threads } from './tables';
-import { viewMessages } from './view';
+import { viewMessagesById } from './view';
 import { appendMessages, type Draft, lockThreads } from './writing';
 
 export type UserDraft = Draft & { senderId: string };
@@ -23,16 +23,24 @@ type SendKey = Pick<Draft, 'threadId' | 'senderId' | 'clientId'>;
 const keyOf = ({ threadId, senderId, clientId }: SendKey): string => `${threadId} ${senderId} ${clientId}`;
 
 // Unnamed, so planned each time: a plan kept from when there were few messages would read them all.
-const sentByKeys = builtOnce((db) =>
-  db
-    .select({ message: messages })
+// The limit leaves the planner no kind of join to weigh, which halves that cost.
+const sentByKeys = builtOnce((db) => {
+  const sent = db
+    .select({ id: messages.id })
     .from(messages)
-    .innerJoin(
-      sql`json_to_recordset(${sql.placeholder('keys')}::text::json) as k(thread uuid, sender uuid, client text)`,
+    .where(
       sql`(${messages.senderId}, ${messages.threadId}, ${messages.clientId}) = (k.sender, k.thread, k.client)`,
     )
-    .prepare(''),
-);
+    .limit(1)
+    .as('sent');
+  return db
+    .select({ id: sent.id })
+    .from(
+      sql`json_to_recordset(${sql.placeholder('keys')}::text::json) as k(thread uuid, sender uuid, client text)`,
+    )
+    .crossJoinLateral(sent)
+    .prepare('');
+});
 
 /** The messages that these client ids have already made. */
 export async function findSent({ db }: Work, drafts: SendKey[]): Promise<Message[]> {
@@ -40,11 +48,8 @@ export async function findSent({ db }: Work, drafts: SendKey[]): Promise<Message
     .filter(({ clientId }) => clientId)
     .map(({ threadId, senderId, clientId }) => ({ thread: threadId, sender: senderId, client: clientId }));
   if (keys.length === 0) return [];
-  const rows = await sentByKeys(db).execute({ keys: JSON.stringify(keys) });
-  return viewMessages(
-    db,
-    rows.map(({ message }) => message),
-  );
+  const ids = (await sentByKeys(db).execute({ keys: JSON.stringify(keys) })).map(({ id }) => id);
+  return ids.length > 0 ? viewMessagesById(db, ids) : [];
 }
 
 /** The uploads that these drafts name, of those that no message carries yet. */

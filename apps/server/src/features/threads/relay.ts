@@ -1,11 +1,9 @@
 import type { Logger } from 'pino';
 import { Batcher } from '../../platform/batcher';
 import type { BusEvent } from '../../platform/bus';
-import { isAnyOf } from '../../platform/database/queries';
 import type { Db } from '../../platform/database/types';
 import type { Sockets } from '../../platform/sockets';
-import { messages } from './tables';
-import { viewMessages } from './view';
+import { viewMessagesById } from './view';
 
 type Elsewhere = Extract<BusEvent, { kind: 'message_elsewhere' }>;
 
@@ -19,16 +17,8 @@ export function relayMessagesFromElsewhere(
 ): (event: Elsewhere) => void {
   const queue = new Batcher<Elsewhere, null>(MAX_BATCH, async (events) => {
     try {
-      const rows = await db
-        .select()
-        .from(messages)
-        .where(
-          isAnyOf(
-            messages.id,
-            events.map(({ messageId }) => messageId),
-          ),
-        );
-      const byId = new Map((await viewMessages(db, rows)).map((message) => [message.id, message]));
+      const ids = events.map(({ messageId }) => messageId);
+      const byId = new Map((await viewMessagesById(db, ids)).map((message) => [message.id, message]));
       for (const { to, messageId } of events) {
         const message = byId.get(messageId);
         if (message) sockets.apply({ kind: 'frame', to, frame: { type: 'message', message } });

@@ -1,5 +1,4 @@
 import { ApiError, type Message, type MessageInput, type ScreenedField } from '@alumni/contract';
-
 import { Batcher } from '../../platform/batcher';
 import type { Transact } from '../../platform/work';
 import { fileIdOf } from '../attachments/storage';
@@ -39,7 +38,7 @@ export function createMessageQueue(transact: Transact, wordList: WordListCache):
   const splitTexts = new SplitTexts();
 
   async function commit(sends: Send[]): Promise<(Message | ApiError)[]> {
-    const { checker } = await wordList.current();
+    const { across } = await wordList.current();
     return transact(async (work) => {
       const outcomes = await deliver(
         work,
@@ -59,7 +58,7 @@ export function createMessageQueue(transact: Transact, wordList: WordListCache):
           work.announce({ kind: 'frame', to: [draft.senderId], frame: { type: 'message', message } });
         }
       }
-      await splitTexts.flag(work, checker, fresh);
+      await splitTexts.flag(work, across, fresh);
       return outcomes.map((outcome) => (outcome instanceof ApiError ? outcome : outcome.message));
     });
   }

@@ -1,11 +1,11 @@
 import type { Message } from '@alumni/contract';
-import type { ServerChecker } from '@alumni/text-check';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { MINUTE } from '../../platform/clock';
-import { recordset } from '../../platform/database/queries';
+import { only, recordset } from '../../platform/database/queries';
 import type { Work } from '../../platform/work';
 import { fileFlags } from '../safety/cases';
+import type { AcrossChecker } from '../screening/across-checker';
 import { messages } from './tables';
 
 // Enough for a phone number sent a digit at a time.
@@ -58,7 +58,7 @@ export class SplitTexts {
   /** Any change to a thread, by any process, moves its clock, so a tail that is out of date is never used. */
   private readonly remembered = new LRUCache<string, Tail>({ max: THREADS_REMEMBERED });
 
-  async flag(work: Work, checker: ServerChecker, fresh: Fresh[]): Promise<void> {
+  async flag(work: Work, across: AcrossChecker, fresh: Fresh[]): Promise<void> {
     const since = work.now.getTime() - LOOK_BACK.time;
     const tails = new Map<string, Tail>();
     const unknown: Fresh[] = [];
@@ -69,6 +69,7 @@ export class SplitTexts {
     }
     for (const [threadId, tail] of await loadTails(work, unknown)) tails.set(threadId, tail);
 
+    const runs: { id: string; senderId: string; text: string; earlier: string[] }[] = [];
     for (const { message } of fresh) {
       const { id, threadId, senderId, text } = message;
       const endings = tails.get(threadId)?.endings ?? [];
@@ -77,12 +78,16 @@ export class SplitTexts {
       tails.set(threadId, { clock: at, endings: [...endings.slice(1 - LOOK_BACK.messages), ending] });
 
       const earlier = endings.filter((each) => each.author === senderId && each.at > since);
-      if (earlier.length === 0 || !senderId) continue;
-      const finding = checker.checkAcross([...earlier.map((each) => each.text), text]);
-      if (finding.rule)
-        await fileFlags(work, { type: 'message', id }, senderId, [
-          { field: 'text', text, surface: 'message', finding: { ...finding, rule: finding.rule } },
-        ]);
+      if (senderId && earlier.length > 0)
+        runs.push({ id, senderId, text, earlier: earlier.map((each) => each.text) });
+    }
+    for (const { index, finding } of await across.check(
+      runs.map(({ earlier, text }) => [...earlier, text]),
+    )) {
+      const { id, senderId, text } = only(runs.slice(index));
+      await fileFlags(work, { type: 'message', id }, senderId, [
+        { field: 'text', text, surface: 'message', finding },
+      ]);
     }
     work.afterCommit(async () => tails.forEach((tail, threadId) => this.remembered.set(threadId, tail)));
   }

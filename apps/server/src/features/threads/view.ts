@@ -6,7 +6,7 @@ import { files } from '../attachments/tables';
 import { entrySheets } from '../entry-sheets/tables';
 import { visits } from '../visits/tables';
 import { loadVisits } from '../visits/view';
-import type { MessageRow } from './tables';
+import { type MessageRow, messages } from './tables';
 
 async function lookUp<Row extends { id: string }>(
   ids: (string | null)[],
@@ -38,24 +38,29 @@ export async function viewMessages(db: Db, rows: MessageRow[]): Promise<Message[
         .where(isAnyOf(entrySheets.id, ids)),
   );
 
-  return shown.map(({ id, threadId, senderId, clientId, kind, text, removed, ...row }) => {
+  return shown.map((row) => {
     const file = fileById.get(row.attachmentId);
     const attachment = file ? attachmentOf(file) : null;
+    const sentAt = row.sentAt.toISOString();
     return {
-      id,
-      threadId,
-      senderId,
-      clientId,
-      kind,
-      text,
-      removed,
+      id: row.id,
+      threadId: row.threadId,
+      senderId: row.senderId,
+      clientId: row.clientId,
+      kind: row.kind,
+      text: row.text,
+      removed: row.removed,
       attachment,
       attachmentUrl: attachment?.url ?? null,
       visit: visitById.get(row.visitId) ?? null,
       entrySheet: sheetById.get(row.entrySheetId) ?? null,
-      sentAt: row.sentAt.toISOString(),
-      changedAt: row.changedAt.toISOString(),
-      withdrawn: senderId === null && kind !== 'notice',
+      sentAt,
+      changedAt: row.changedAt === row.sentAt ? sentAt : row.changedAt.toISOString(),
+      withdrawn: row.senderId === null && row.kind !== 'notice',
     };
   });
+}
+
+export async function viewMessagesById(db: Db, ids: string[]): Promise<Message[]> {
+  return viewMessages(db, await db.select().from(messages).where(isAnyOf(messages.id, ids)));
 }

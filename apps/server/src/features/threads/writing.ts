@@ -68,9 +68,9 @@ async function announce(work: Work, locked: LockedThreads, rows: MessageRow[]): 
 const insertMessages = prepared<{ rows: string; threadIds: string[] }>(sql`
   with written as (
     insert into ${messages} (id, thread_id, sender_id, client_id, kind, text, attachment_id, visit_id, entry_sheet_id, sent_at, changed_at)
-    select m.*, m."sentAt" from json_to_recordset(${sql.placeholder('rows')}::text::json) as m(
-      id uuid, "threadId" uuid, "senderId" uuid, "clientId" text, kind text, text text,
-      "attachmentId" uuid, "visitId" uuid, "entrySheetId" uuid, "sentAt" timestamptz)
+    select id, thread, sender, client, kind, text, attachment, visit, sheet, to_timestamp(ms / 1000), to_timestamp(ms / 1000)
+    from json_to_recordset(${sql.placeholder('rows')}::text::json) as m(
+      id uuid, thread uuid, sender uuid, client text, kind text, text text, attachment uuid, visit uuid, sheet uuid, ms float8)
     returning thread_id, sent_at
   )
   update ${threads} set clock = latest.at, last_message_at = latest.at
@@ -97,8 +97,21 @@ export async function appendMessages(work: Work, locked: LockedThreads, drafts: 
       changedAt: sentAt,
     };
   });
-  // The database writes them while this process looks for split text.
-  work.beforeCommit(insertMessages(work.db, { rows: JSON.stringify(rows), threadIds: [...locked.keys()] }));
+  // Nulls and dates would double what both sides spend on the JSON.
+  const lean = rows.map((row) => ({
+    id: row.id,
+    thread: row.threadId,
+    sender: row.senderId,
+    client: row.clientId,
+    kind: row.kind,
+    text: row.text,
+    attachment: row.attachmentId ?? undefined,
+    visit: row.visitId ?? undefined,
+    sheet: row.entrySheetId ?? undefined,
+    ms: row.sentAt.getTime(),
+  }));
+  // The database writes them while the checker looks for split text.
+  work.beforeCommit(insertMessages(work.db, { rows: JSON.stringify(lean), threadIds: [...locked.keys()] }));
   return announce(work, locked, rows);
 }
 
