@@ -15,7 +15,8 @@ export function relayMessagesFromElsewhere(
   sockets: Sockets,
   log: Logger,
 ): (event: Elsewhere) => void {
-  const queue = new Batcher<Elsewhere, null>(MAX_BATCH, async (events) => {
+  async function relay(take: () => Elsewhere[]): Promise<null[]> {
+    const events = take();
     try {
       const ids = events.map(({ messageId }) => messageId);
       const byId = new Map((await viewMessagesById(db, ids)).map((message) => [message.id, message]));
@@ -28,6 +29,12 @@ export function relayMessagesFromElsewhere(
       sockets.askAllToReconnect();
     }
     return events.map(() => null);
+  }
+  const queue = new Batcher({
+    maxBatch: MAX_BATCH,
+    lanes: 1,
+    keyOf: ({ messageId }) => messageId,
+    run: relay,
   });
 
   return (event) => {

@@ -8,7 +8,7 @@ import { deliver, type UserDraft } from './delivery';
 import { type Fresh, SplitTexts } from './split-text';
 
 const MAX_BATCH = 256;
-// While one lane waits for the database, another has the processor. A thread keeps to one, so its order holds.
+// While one batch waits for the database, another has the processor.
 const LANES = 2;
 
 interface Send {
@@ -16,7 +16,7 @@ interface Send {
   flags: ScreenedField[];
 }
 
-export type MessageQueue = Pick<Batcher<Send, Message>, 'add' | 'settled'>;
+export type MessageQueue = Batcher<Send, Message>;
 
 export function draftOf(
   threadId: string,
@@ -37,9 +37,11 @@ export function draftOf(
 export function createMessageQueue(transact: Transact, wordList: WordListCache): MessageQueue {
   const splitTexts = new SplitTexts();
 
-  async function commit(sends: Send[]): Promise<(Message | ApiError)[]> {
+  async function commit(take: () => Send[]): Promise<(Message | ApiError)[]> {
     const { across } = await wordList.current();
     return transact(async (work) => {
+      // Only now, so that what arrived during the wait for a connection joins in.
+      const sends = take();
       const outcomes = await deliver(
         work,
         sends.map(({ draft }) => draft),
@@ -63,9 +65,10 @@ export function createMessageQueue(transact: Transact, wordList: WordListCache):
     });
   }
 
-  const lanes = Array.from({ length: LANES }, () => new Batcher(MAX_BATCH, commit));
-  return {
-    add: (send) => (lanes[parseInt(send.draft.threadId.slice(-2), 16) % LANES] as MessageQueue).add(send),
-    settled: async () => void (await Promise.all(lanes.map((lane) => lane.settled()))),
-  };
+  return new Batcher<Send, Message>({
+    maxBatch: MAX_BATCH,
+    lanes: LANES,
+    keyOf: ({ draft }) => draft.threadId,
+    run: commit,
+  });
 }
