@@ -47,19 +47,23 @@ export function createTransact(
       statement.catch(() => undefined);
     }
 
-    const result = await withConnection(async (db) => {
-      beforeCommit(send(db, 'begin'));
+    const result = await withConnection(async ({ db, together }) => {
       try {
-        const answer = await task({
-          db,
-          now: clock.now(),
-          announce: (event) => events.push(event),
-          beforeCommit,
-          afterCommit: (followUp) => followUps.push(followUp),
+        const answer = await together(() => {
+          beforeCommit(send(db, 'begin'));
+          return task({
+            db,
+            now: clock.now(),
+            announce: (event) => events.push(event),
+            beforeCommit,
+            afterCommit: (followUp) => followUps.push(followUp),
+          });
         });
-        beforeCommit(bus.tellOtherProcesses(db, events));
-        // After a failed statement this rolls back, and the failure is thrown below.
-        await send(db, 'commit').catch((error: unknown) => {
+        await together(() => {
+          beforeCommit(bus.tellOtherProcesses(db, events));
+          // After a failed statement this rolls back, and the failure is thrown below.
+          return send(db, 'commit');
+        }).catch((error: unknown) => {
           // It may have gone through with its answer lost, and then these events are owed to someone.
           if (events.length > 0) bus.emit('events', [{ kind: 'gap' }]);
           throw error;

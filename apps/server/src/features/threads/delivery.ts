@@ -1,6 +1,6 @@
 import { ApiError, type Message } from '@alumni/contract';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { builtOnce, isAnyOfPlaceholder, prepared } from '../../platform/database/prepared';
+import { isAnyOfPlaceholder, plannedOnceGrown, prepared } from '../../platform/database/prepared';
 import { isAnyOf, only } from '../../platform/database/queries';
 import type { Work } from '../../platform/work';
 import { type FileRow, files } from '../attachments/tables';
@@ -22,9 +22,8 @@ type SendKey = Pick<Draft, 'threadId' | 'senderId' | 'clientId'>;
 
 const keyOf = ({ threadId, senderId, clientId }: SendKey): string => `${threadId} ${senderId} ${clientId}`;
 
-// Unnamed, so planned each time: a plan kept from when there were few messages would read them all.
-// The limit leaves the planner no kind of join to weigh, which halves that cost.
-const sentByKeys = builtOnce((db) => {
+const sentByKeys = plannedOnceGrown('sent_by_keys', (db, name) => {
+  // The limit makes it one probe of the index for each key, whatever the planner guesses of their number.
   const sent = db
     .select({ id: messages.id })
     .from(messages)
@@ -39,7 +38,7 @@ const sentByKeys = builtOnce((db) => {
       sql`json_to_recordset(${sql.placeholder('keys')}::text::json) as k(thread uuid, sender uuid, client text)`,
     )
     .crossJoinLateral(sent)
-    .prepare('');
+    .prepare(name);
 });
 
 /** The messages that these client ids have already made. */

@@ -15,6 +15,23 @@ export function builtOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
   };
 }
 
+// By then a table that gains a row with each use has outgrown any plan that reads all of it.
+const USES_WHILE_SMALL = 1000;
+
+/**
+ * For a query on a table that grows as it is used, where a plan kept from the start would read every row.
+ * `build` gets the name to prepare it under. That is empty at first, so that it is planned each time.
+ */
+export function plannedOnceGrown<Query>(
+  name: string,
+  build: (db: Db, name: string) => Query,
+): (db: Db) => Query {
+  const early = builtOnce((db) => build(db, ''));
+  const late = builtOnce((db) => build(db, name));
+  let uses = 0;
+  return (db) => (uses++ < USES_WHILE_SMALL ? early : late)(db);
+}
+
 const dialect = new PgDialect({ casing: 'snake_case' });
 
 /** A statement with placeholders, which each connection plans once. Its rows come as the driver reads them. */

@@ -17,10 +17,16 @@ export interface Listener {
   onGap(): void;
 }
 
+/** Its statements run in order, and each is sent without waiting for the last. */
+export interface Connection {
+  db: Db;
+  /** Whatever statements `start` sends before it returns travel as one write. */
+  together<Result>(start: () => Result): Result;
+}
+
 export interface Connections {
   db: Db;
-  /** Lends one connection. Its statements run in order, and each is sent without waiting for the last. */
-  withConnection<Result>(task: (connection: Db) => Promise<Result>): Promise<Result>;
+  withConnection<Result>(task: (connection: Connection) => Promise<Result>): Promise<Result>;
 }
 
 export interface Database extends Connections {
