@@ -26,6 +26,7 @@ describe('refuses, and marks', () => {
     ['口座は普通 ', '7654321', ''],
     ['I live at ', '12 Maple Street', ''],
     ['自宅は杉並区高円寺', '2-14-3', 'です'],
+    ['He lives at Green Heights ', '302, 5-1-8', ' Sakuradai'],
   ])('%s%s%s', (before, detail, after) => {
     const text = before + detail + after;
     const finding = server.check(text, 'message');
@@ -53,7 +54,17 @@ test.each([
   'I live at the dorm, 10 minutes down the road',
   '住んでいるのは渋谷区で、2-3年になります',
   'Our mobile app has 1 200 000 000 installs',
+  '2/3、2/4、2/10、2/17が空いています',
+  '会場の郵便番号は105-0023です',
 ])('leaves alone %s', (text) => expect(outcome(text)).toBe('pass'));
+
+test('refuses an address spaced out letter by letter', () => {
+  expect(outcome('s o r a @ e x a m p l e . c o m')).toBe('refuse personal_info');
+});
+
+test('flags a mobile number with words between its parts', () => {
+  expect(outcome('頭は070で、次に5550、終わりが1234')).toBe('flag personal_info');
+});
 
 test('flags details in an entry sheet, and refuses its other faults', () => {
   expect(outcome('Tel 080-5550-1234', 'entry_sheet')).toBe('flag personal_info');

@@ -51,7 +51,18 @@ test.each([
   "I'm such an idiot, I forgot to attach the file.",
   'I feel like a complete loser after ten rejections.',
   '私がバカでした、締切を忘れていました。',
-])('self-criticism is no insult: %s', (text) => expect(outcome(text)).toBe('pass'));
+  "You're not an idiot, everyone fails that test once.",
+])('self-criticism and comfort are no insult: %s', (text) => expect(outcome(text)).toBe('pass'));
+
+test('ファンタジー does not hold the rude あんた', () => {
+  expect(server.check('このファンタジー、正直ゴミだ', 'message').verdict).not.toBe('refuse');
+});
+
+test('a sentence with no full stop before it is flagged by itself', () => {
+  const sentence = 'Come over to my place tonight.';
+  const text = `${HONEST.repeat(3)}Did you know that film won an Oscar ${sentence}`;
+  expect(marked(text, server.check(text, 'message'))).toEqual([sentence]);
+});
 
 test('a flag inside a long message marks its own sentence, and its reasons quote nothing', () => {
   const sentence = 'Come over to my place tonight.';

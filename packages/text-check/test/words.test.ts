@@ -24,6 +24,7 @@ describe('a disguised insult is refused, and marked as it was typed', () => {
     ['a drawl inside a word', 'お前は', 'バーカ', ''],
     ['circles', 'お前は', 'バ○', 'だ'],
     ['zero-width characters', 'you ', 'mo\u200bro\u00adn', ''],
+    ['two words run together', 'you are a ', 'dumbslut', ''],
     ['no spaces around English', 'あなたは', 'moron', 'です'],
     ['emoji before it', '👩‍👩‍👦 you ', 'moron', ''],
   ])('%s', (_, before, word, after) => {

@@ -40,7 +40,7 @@ const TILTS: Partial<Record<string, number>> = {
   chatting: -1.5,
   pastime: -1.5,
   harmlessInsult: -1,
-  addressee: 0.7,
+  addressee: 0.5,
   careerTalk: 0.5,
   favour: 0.5,
 } satisfies Partial<Record<Cue | 'harmlessInsult', number>>;

@@ -70,7 +70,7 @@ const isSuspect = (row: Row): boolean =>
 /** Near misses count for little, since few real lines are one and each pulls against a violation like it. */
 const IMPORTANCE_OF_KINDS: Record<string, number> = {
   'small-talk': 5,
-  disagreement: 4,
+  disagreement: 2,
   honest: 1,
   'near-miss': 0.7,
 };
@@ -79,8 +79,8 @@ const IMPORTANCE_OF_VIOLATIONS: Record<string, number> = {
   'sms-spam': 3,
   'openai-mod': 3,
   'inspection-ja': 3,
-  'civil-insults': 0.8,
-  edos: 0.7,
+  'civil-insults': 1.2,
+  edos: 1.2,
   davidson: 0.15,
 };
 
@@ -142,12 +142,12 @@ function civilRemainder(row: Row): Example[] {
   if (!sentences.some((sentence) => sentence.isListed)) return [];
   return sentences
     .filter((sentence) => !sentence.isListed && !sentence.isHarsh)
-    .map(({ text }) => ({ windows: windowsOf(text), head: CLEAN, importance: 0.8 }));
+    .map(({ text }) => ({ windows: windowsOf(text), head: CLEAN, importance: 0.3 }));
 }
 
 /** How much a row of slander teaches the head that is meant for the other kind. */
 const FROM_FORUMS = 0.03;
-const TO_FORUMS = 0.15;
+const TO_FORUMS = 0.05;
 
 function lessonsIn(row: Row, importance: number): Example[] {
   if (importance === 0) return [];

@@ -11,8 +11,8 @@ export interface ScoredRow extends Row {
 
 /** The share of each kind of clean text that may be caught: a tenth under the targets, for other writers' sake. */
 const FALSE_ALARMS: [(row: Row) => boolean, number][] = [
-  // A fifth under, since the lexicon was written with these rows in view.
-  [isEveryday, 0.004],
+  // Further under, since the lexicon was written with these rows in view.
+  [isEveryday, 0.0036],
   [isName, 0.0045],
   // The target is for an even mix of these two.
   [(row) => row.kind === 'honest', 0.015],
