@@ -75,6 +75,7 @@ test('acceptance 6: after a completed visit, 4 stars show as 4.0 (1) on the work
   await expectAccessible(page);
   await button(page, 'Submit review').click();
   await expect(card(page, 'Reviewed')).toBeVisible();
+  await expect(button(page, 'Report a broken rule')).toBeVisible();
 
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: /Search/ }).click();

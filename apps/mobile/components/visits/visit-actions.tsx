@@ -116,7 +116,8 @@ export function VisitActions({ visit, step, threadOpen }: Props): ReactElement |
     <Button
       compact
       variant="plain"
-      label="Did it keep to the rules?"
+      // The review form asks the question too, but a student may think better of their answer.
+      label={step === 'reviewed' ? 'Report a broken rule' : 'Did it keep to the rules?'}
       onPress={() => router.push(`/visits/${visit.id}/conduct`)}
     />
   );
