@@ -24,13 +24,14 @@ import {
   sql,
 } from 'drizzle-orm';
 import { z } from 'zod';
+import { holds } from '../../platform/database/endings';
 import { readCursor, toPage } from '../../platform/paging';
 import type { Reading } from '../../platform/work';
 import { rankOf } from '../profiles/reputation';
 import { type ProfileRow, profiles } from '../profiles/tables';
 import { personOf } from '../profiles/view';
 import { hasBlocked, isSuspended } from '../safety/standing';
-import { industryTerm, pairTerms, TEXT_FILTERS } from './keys';
+import { industryTerm, pairTerms, TEXT_FILTERS, type TextFilter } from './keys';
 
 /** Best match first. Within a tier the stored rank decides, so an index gives each one in order. */
 const TIERS = [
@@ -64,15 +65,8 @@ function inIndustries(role: Role, query: SearchQuery, industries: Industry[]): S
     : arrayOverlaps(profiles.searchTerms, industries.map(industryTerm));
 }
 
-function textFilters(query: SearchQuery): SQL[] {
-  return TEXT_FILTERS.flatMap((field) => {
-    const key = matchKey(query[field] ?? '');
-    if (!key) return [];
-    const terms = pairTerms(field, key);
-    // The pairs narrow by index; only strpos shows that they stand together.
-    const contains = sql`strpos(${profiles[`${field}Key`]}, ${key}) > 0`;
-    return terms.length > 0 ? [arrayContains(profiles.searchTerms, terms), contains] : [contains];
-  });
+function keysOf(query: SearchQuery): { field: TextFilter; key: string }[] {
+  return TEXT_FILTERS.map((field) => ({ field, key: matchKey(query[field] ?? '') })).filter(({ key }) => key);
 }
 
 /** Implied by a high rating, however few its reviews, and it lets the indexes on rank skip everyone below. */
@@ -80,35 +74,50 @@ function rankFloor({ minRating = 0, repliesFast = false }: SearchQuery): SQL | u
   return minRating >= HIGH_RATING ? gte(profiles.rank, rankOf(minRating - 0.05, 1, repliesFast)) : undefined;
 }
 
+/**
+ * For checks that most rows pass once the indexes have chosen them. Seen one by one, they would make the planner
+ * expect a hundredth of the matches, and sort them all instead of walking an index until the page is full.
+ */
+function confirming(...checks: (SQL | undefined)[]): SQL | undefined {
+  const all = and(...checks);
+  return all && sql`coalesce(${all}, false)`;
+}
+
 function filtersOf(query: SearchQuery, role: Role): SQL | undefined {
   const { industry, joinYear, minRating, repliesFast } = query;
+  const keys = keysOf(query);
+  const terms = keys.flatMap(({ field, key }) => pairTerms(field, key));
   return and(
     eq(profiles.role, role),
-    role === 'worker' ? eq(profiles.verifyStatus, 'approved') : undefined,
     industry && inIndustries(role, query, [industry]),
-    ...textFilters(query),
+    // Given both, the planner would read every entry of two indexes to intersect them.
+    terms.length > 0 ? arrayContains(profiles.searchTerms, terms) : rankFloor(query),
     joinYear ? eq(profiles.joinYear, joinYear) : undefined,
-    // Compared as the card shows it, where 3.95 is 4.0.
-    minRating
-      ? and(
-          gt(profiles.reviewCount, 0),
-          sql`${profiles.starSum} * 20 >= ${profiles.reviewCount} * ${minRating * 20 - 1}`,
-        )
-      : undefined,
     repliesFast ? eq(profiles.repliesFast, true) : undefined,
-    rankFloor(query),
+    confirming(
+      role === 'worker' ? eq(profiles.verifyStatus, 'approved') : undefined,
+      // The pairs narrow by index, but do not show that they stand together.
+      ...keys.map(({ field, key }) => holds(profiles[`${field}Key`], key)),
+      // Compared as the card shows it, where 3.95 is 4.0.
+      minRating
+        ? and(
+            gt(profiles.reviewCount, 0),
+            sql`${profiles.starSum} * 20 >= ${profiles.reviewCount} * ${minRating * 20 - 1}`,
+          )
+        : undefined,
+    ),
   );
 }
 
 function matchOf(profile: ProfileRow, tier: Tier): Match {
   const person = personOf(profile);
-  const holds: [MatchReason, boolean][] = [
+  const claims: [MatchReason, boolean][] = [
     ['wished_industry', tier.industry],
     ['same_university', tier.university],
     ['highly_rated', (person.rating.average ?? 0) >= HIGH_RATING],
     ['replies_fast', person.repliesFast],
   ];
-  const reasons = holds.filter(([, held]) => held).map(([reason]) => reason);
+  const reasons = claims.filter(([, held]) => held).map(([reason]) => reason);
   return { ...person, reasons: reasons.length > 0 ? reasons : ['other_field'] };
 }
 
