@@ -129,9 +129,12 @@ export async function findMatches(
   const role = query.role ?? (viewer.role === 'student' ? 'worker' : 'student');
   const wishes = viewer.industry ? [viewer.industry] : viewer.industries;
   const wished = inIndustries(role, query, wishes);
-  // A worker has one industry, so filtering by it leaves two of the tiers empty.
+  // Filters can rule tiers out: a worker has one industry, and the viewer's university may not be the one sought.
   const isEmpty = (tier: Tier): boolean =>
-    role === 'worker' && query.industry !== undefined && tier.industry !== wishes.includes(query.industry);
+    (role === 'worker' &&
+      query.industry !== undefined &&
+      tier.industry !== wishes.includes(query.industry)) ||
+    (tier.university && !viewer.universityKey.includes(matchKey(query.university ?? '')));
   const sameUniversity = eq(profiles.universityKey, viewer.universityKey);
   const candidates = and(
     filtersOf(query, role),

@@ -42,6 +42,19 @@ test('the best match comes first with its reasons, across pages', async () => {
   ]);
 });
 
+test('a search by university finds one’s own first, and others too', async () => {
+  const tag = unique();
+  const [student, own, other] = await Promise.all([
+    world.student({ university: `${tag} 大学` }),
+    world.worker({ university: `${tag} 大学` }),
+    world.worker({ university: `${tag} 工業大学` }),
+  ]);
+  const found = async (university: string) =>
+    (await student.call('searchPeople', { query: { university } })).items.map(({ id }) => id);
+  expect(await found(tag.toUpperCase())).toEqual([own.id, other.id]);
+  expect(await found(`${tag}工業`)).toEqual([other.id]);
+});
+
 test('unverified workers and blocks stay out of search', async () => {
   const company = unique();
   const [student, worker] = await Promise.all([
