@@ -39,6 +39,8 @@ const DURABLE_START = [
   ...['-c', 'wal_sync_method=fsync'],
   // A recycled log segment would keep deleted text.
   ...['-c', 'wal_recycle=off'],
+  // Filling each new segment with zeros would hold up every call for most of a tenth of a second.
+  ...['-c', 'wal_init_zero=off'],
   // Nothing replicates it, so the nightly rewrite need not copy every table into the log.
   ...['-c', 'wal_level=minimal', '-c', 'max_wal_senders=0'],
 ];
