@@ -3,6 +3,7 @@
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { id } from '@alumni/contract';
 import { Header, Parser } from 'tar';
 import { z } from 'zod';
 import { OperatorError } from '../platform/operator-error';
@@ -21,7 +22,7 @@ export const startSchema = z.object({
 export const endSchema = z.object({
   sequences: z.array(z.object({ name: z.string(), value: z.string() })),
   /** Uploads that have a record in the backup, and had left the disk by the time they were copied. */
-  missingUploads: z.array(z.uuid()),
+  missingUploads: z.array(id),
 });
 
 const BLOCK = 512;

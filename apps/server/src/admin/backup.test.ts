@@ -6,6 +6,7 @@ import { allRows } from '../../test/stored';
 import { openInMemory } from '../platform/database/embedded';
 import { openPostgres } from '../platform/database/postgres';
 import { uploadsIn } from '../platform/file-store';
+import { endSchema } from './archive';
 import { writeBackup } from './backup';
 import { saveBackup } from './backup-file';
 import { inspectBackup } from './inspect';
@@ -69,6 +70,11 @@ test('the service goes on during a backup, which holds one instant', async () =>
   const documents = before.documents.filter((row) => files.some(({ id }) => id === row.file_id));
   expect(await allRows(target.db)).toEqual({ ...before, files, documents });
   expect((await store.idsOf(stayer.id)).sort()).toEqual(files.map(({ id }) => id).sort());
+});
+
+test('an upload that a backup lacks may have any id that the database takes', () => {
+  const end = { sequences: [], missingUploads: ['1a2ef0ab-01d3-eb84-7bf5-fb3004239cf9'] };
+  expect(endSchema.parse(end)).toEqual(end);
 });
 
 test('a backup says which uploads it could not find, and fails if it finds none', async () => {
