@@ -11,6 +11,9 @@ export interface Split {
   finding: ScreenedField['finding'];
 }
 
+// Building the checker would grow this space to 48 MB, which reading has no use for.
+const HEAP = { maxYoungGenerationSizeMb: 6 };
+
 /** Reading across messages costs five times what checking one does, so it has a thread of its own. */
 export class AcrossChecker {
   private thread: Worker | undefined;
@@ -31,8 +34,9 @@ export class AcrossChecker {
   }
 
   private ask(order: Order): Promise<Split[]> {
-    this.thread ??= new Worker(PATHS.acrossThread, { execArgv: [] }).on('message', (answer) =>
-      this.waiting.shift()?.(answer),
+    this.thread ??= new Worker(PATHS.acrossThread, { execArgv: [], resourceLimits: HEAP }).on(
+      'message',
+      (answer) => this.waiting.shift()?.(answer),
     );
     this.thread.postMessage(order);
     return new Promise((resolve, reject) =>
