@@ -9,8 +9,10 @@ import type { Finding, Rule, Span } from './types';
 const MOST_MESSAGES = 12;
 /** Only the text near a join can be part of something split. */
 const REACH = 120;
-/** Enough for all but the last digit of a phone number, spelled out. Each message that starts within it costs a reading. */
-const REACH_BACK = 64;
+/** On each side of a join, enough for all but one digit of a phone number, spelled out. */
+const JOIN_REACH = 64;
+/** Each message that starts within this of the join may start a word, and costs a reading. */
+const LONGEST_WORD = 16;
 
 const flagged = (rule: Rule, span: Span): Finding => ({
   verdict: 'flag',
@@ -20,11 +22,11 @@ const flagged = (rule: Rule, span: Span): Finding => ({
 });
 
 const isRefusedAlone = (reader: Reader, last: string): boolean =>
-  sharedConcerns(reader.read(last.slice(0, REACH)), 'message').some(refuses);
+  sharedConcerns(reader.read(last.slice(0, JOIN_REACH)), 'message').some(refuses);
 
 /** A refusal that reaches into the last message, and that the last message would not earn alone. */
 function splitRefusal(reader: Reader, earlier: string, last: string): Finding | null {
-  const reading = reader.read(earlier + last.slice(0, REACH));
+  const reading = reader.read(earlier + last.slice(0, JOIN_REACH));
   const refusals = sharedConcerns(reading, 'message')
     .filter(refuses)
     .map((concern) => ({ rule: concern.rule, span: reading.text.span(concern) }));
@@ -68,8 +70,12 @@ export function checkAcross(reader: Reader, texts: readonly string[]): Finding {
   const last = texts[texts.length - 1] ?? '';
   if (earlier.length === 0) return pass();
   // A word's pieces join directly, from any message on; a phrase's words join with spaces.
-  const joins = [...earlier.map((_, first) => earlier.slice(first).join('')), `${earlier.join(' ')} `];
-  for (const joined of new Set(joins.map((join) => join.slice(-REACH_BACK)))) {
+  const pieces = earlier.map((_, first) => earlier.slice(first).join(''));
+  const joins = [
+    ...pieces.filter((piece, first) => first === 0 || piece.length <= LONGEST_WORD),
+    `${earlier.join(' ')} `,
+  ];
+  for (const joined of new Set(joins.map((join) => join.slice(-JOIN_REACH)))) {
     const finding = splitRefusal(reader, joined, last);
     if (finding) return finding;
   }

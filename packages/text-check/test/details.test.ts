@@ -82,6 +82,7 @@ describe('consecutive messages', () => {
     [['080', '5550', '1234'], 'personal_info'],
     [['it starts with 080', 'ok?', 'then 5550', 'and ends 1234'], 'personal_info'],
     [['sora@', 'example.com'], 'personal_info'],
+    [['here it is', 'zero eight zero five five five zero', 'one two three four'], 'personal_info'],
     [['hello', 'imbe', 'cile'], 'slander'],
     [['you are', 'so worthless'], 'slander'],
     [['死', 'ね'], 'slander'],
