@@ -14,7 +14,7 @@ export interface Split {
 // Building the checker would grow this space to 48 MB, which reading has no use for.
 const HEAP = { maxYoungGenerationSizeMb: 6 };
 
-/** Reading across messages costs five times what checking one does, so it has a thread of its own. */
+/** Reading across messages costs several times what checking one does, so it has a thread of its own. */
 export class AcrossChecker {
   private thread: Worker | undefined;
   private readonly waiting: ((answer: Split[] | Error) => void)[] = [];
