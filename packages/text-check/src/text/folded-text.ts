@@ -116,7 +116,7 @@ export class FoldedText {
 
   isCapital(at: number): boolean {
     const code = charCodeAt.call(this.typed, this.starts[at] ?? 0);
-    return code >= 0x41 && code <= 0x5a;
+    return at < this.length && code >= 0x41 && code <= 0x5a;
   }
 
   /** Where the cells were typed. */
